@@ -1,0 +1,51 @@
+import {
+  addDays,
+  createLocalDate,
+  DAYS_PER_WEEK,
+  fromEpochDay,
+  getDateParts,
+  getWeekday,
+  type LocalDate,
+  toEpochDay,
+} from './local-date';
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  start: LocalDate;
+  end: LocalDate;
+}
+
+export function isInRange(date: LocalDate, range: DateRange): boolean {
+  return date >= range.start && date <= range.end;
+}
+
+/** Returns every date of `range` in ascending order. */
+export function listDates(range: DateRange): LocalDate[] {
+  const firstEpochDay = toEpochDay(range.start);
+  const length = toEpochDay(range.end) - firstEpochDay + 1;
+  return Array.from({ length }, (_, index) => fromEpochDay(firstEpochDay + index));
+}
+
+/** Returns the range of `dayCount` days whose last day is `end`. */
+export function getTrailingRange(end: LocalDate, dayCount: number): DateRange {
+  return { start: addDays(end, 1 - dayCount), end };
+}
+
+/** Returns the Monday-to-Sunday week that contains `date`. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const daysUntilSunday = (DAYS_PER_WEEK - getWeekday(date)) % DAYS_PER_WEEK;
+  return getTrailingRange(addDays(date, daysUntilSunday), DAYS_PER_WEEK);
+}
+
+/** Returns the calendar month that is `monthOffset` months after the one that contains `date`. */
+export function getMonthRange(date: LocalDate, monthOffset = 0): DateRange {
+  const { year, month } = getDateParts(date);
+  return {
+    start: createLocalDate(year, month + monthOffset, 1),
+    end: createLocalDate(year, month + monthOffset + 1, 0),
+  };
+}
+
+export function getYearRange(year: number): DateRange {
+  return { start: createLocalDate(year, 1, 1), end: createLocalDate(year, 12, 31) };
+}

@@ -1,0 +1,3 @@
+export * from './editable-days';
+export * from './mood-entry';
+export * from './mood-tag';

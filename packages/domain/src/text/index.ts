@@ -1,0 +1,2 @@
+export * from './count-characters';
+export * from './fold-text';
