@@ -1,0 +1,73 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { type DocumentService, PDF_PAGE_MARGIN } from '../services/document-service';
+
+const OUTPUT_DIRECTORY_NAME = 'Generated';
+// expo-document-picker and expo-print write to these cache subdirectories on both platforms.
+const CACHE_DIRECTORY_NAMES = [OUTPUT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+
+const A4_PAGE_SIZE = { width: 595, height: 842 };
+const LETTER_PAGE_SIZE = { width: 612, height: 792 };
+const LETTER_REGION_CODES = ['US', 'CA', 'MX', 'CL', 'CO', 'CR', 'GT', 'PA', 'PH', 'PR', 'VE'];
+
+export function createDocumentService(): DocumentService {
+  return {
+    async pickDocument() {
+      // No MIME filter: providers report unreliable types, and formats are detected by content.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      const asset = assets?.[0];
+      if (!asset) {
+        return null;
+      }
+      // Android providers may omit `asset.size`, so the size comes from the cached copy.
+      const file = new File(asset.uri);
+      return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    },
+
+    async shareFile({ name, mimeType, content }) {
+      const file = prepareOutputFile(name);
+      file.create();
+      file.write(content);
+      await shareAsync(file.uri, { mimeType });
+    },
+
+    async sharePdf({ name, html }) {
+      const margin = PDF_PAGE_MARGIN;
+      const { uri } = await printToFileAsync({
+        html,
+        ...getPageSize(),
+        margins: { top: margin, right: margin, bottom: margin, left: margin },
+      });
+      const file = prepareOutputFile(name);
+      await new File(uri).move(file);
+      await shareAsync(file.uri, { mimeType: 'application/pdf' });
+    },
+
+    async deleteCachedFiles() {
+      CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)).forEach(deleteIfExists);
+    },
+  };
+}
+
+/** The file outlives the share sheet: an Android app may read it after the sheet has closed. */
+function prepareOutputFile(name: string): File {
+  const directory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  const file = new File(directory, name);
+  deleteIfExists(file);
+  return file;
+}
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
+  }
+}
+
+function getPageSize(): { width: number; height: number } {
+  const [{ regionCode }] = getLocales();
+  return LETTER_REGION_CODES.includes(regionCode ?? '') ? LETTER_PAGE_SIZE : A4_PAGE_SIZE;
+}
