@@ -1,1 +1,2 @@
+export * from './insight-contract';
 export * from './insight';
