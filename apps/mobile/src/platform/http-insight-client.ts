@@ -14,21 +14,16 @@ export function createHttpInsightClient(baseUrl: string): InsightClient {
   const url = baseUrl.replace(/\/$/, '') + INSIGHT_PATH;
   return {
     async requestText(request, installId) {
-      // React Native's AbortSignal has no static `timeout` method.
-      const controller = new AbortController();
-      const timeoutId = setTimeout(() => controller.abort(), INSIGHT_TIMEOUT_MS);
       try {
         const response = await fetch(url, {
           method: 'POST',
           headers: { 'Content-Type': 'application/json', [INSTALL_ID_HEADER]: installId },
           body: JSON.stringify(request),
-          signal: controller.signal,
+          signal: AbortSignal.timeout(INSIGHT_TIMEOUT_MS),
         });
         return await parseResponse(response);
       } catch {
         return { status: 'failed' };
-      } finally {
-        clearTimeout(timeoutId);
       }
     },
   };
