@@ -1,0 +1,30 @@
+import type { MoodComparison } from './mood-gap';
+
+/** Weakest first. */
+export const EVIDENCE_LEVELS = ['early', 'likely', 'strong'] as const;
+export type EvidenceLevel = (typeof EVIDENCE_LEVELS)[number];
+
+const MIN_MOOD_GAP = 0.2;
+
+const EVIDENCE_THRESHOLDS = [
+  { level: 'strong', maxPValue: 0.0025, minDayCount: 42, minGroupDayCount: 10 },
+  { level: 'likely', maxPValue: 0.025, minDayCount: 21, minGroupDayCount: 5 },
+] as const;
+
+/** `coefficient` is the fitted effect, and `correctedPValue` its p-value after Bonferroni. */
+export function getEvidenceLevel(
+  { withFactor, withoutFactor, moodGap }: MoodComparison,
+  coefficient: number,
+  correctedPValue: number,
+): EvidenceLevel {
+  if (moodGap * Math.sign(coefficient) < MIN_MOOD_GAP) {
+    return 'early';
+  }
+  const threshold = EVIDENCE_THRESHOLDS.find(
+    ({ maxPValue, minDayCount, minGroupDayCount }) =>
+      correctedPValue <= maxPValue &&
+      withFactor.dayCount + withoutFactor.dayCount >= minDayCount &&
+      Math.min(withFactor.dayCount, withoutFactor.dayCount) >= minGroupDayCount,
+  );
+  return threshold?.level ?? 'early';
+}

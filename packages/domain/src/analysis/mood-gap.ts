@@ -1,0 +1,45 @@
+import type { DailyRecord } from './daily-record';
+import { roundToTenth } from './round-to-tenth';
+import { calculateMean, type ScoreSummary } from './score-summary';
+
+export const MIN_GROUP_DAY_COUNT = 3;
+
+export interface MoodComparison {
+  withFactor: ScoreSummary;
+  withoutFactor: ScoreSummary;
+  /** The mean with the factor minus the mean without it, rounded to one decimal place. */
+  moodGap: number;
+}
+
+/** Returns null if either group has fewer than `MIN_GROUP_DAY_COUNT` scores. */
+export function compareScores(
+  withScores: number[],
+  withoutScores: number[],
+): MoodComparison | null {
+  if (Math.min(withScores.length, withoutScores.length) < MIN_GROUP_DAY_COUNT) {
+    return null;
+  }
+  const withMean = calculateMean(withScores);
+  const withoutMean = calculateMean(withoutScores);
+  return {
+    withFactor: { dayCount: withScores.length, meanScore: withMean },
+    withoutFactor: { dayCount: withoutScores.length, meanScore: withoutMean },
+    moodGap: roundToTenth(withMean - withoutMean),
+  };
+}
+
+export interface MissingDayCounts {
+  withFactor: number;
+  withoutFactor: number;
+}
+
+/** Returns how many more logged days each group needs until `factorId` has a mood gap. */
+export function countMissingDays(records: DailyRecord[], factorId: string): MissingDayCounts {
+  const countMissing = (value: boolean): number => {
+    const group = records.filter(
+      ({ score, factors }) => score !== null && factors[factorId] === value,
+    );
+    return Math.max(0, MIN_GROUP_DAY_COUNT - group.length);
+  };
+  return { withFactor: countMissing(true), withoutFactor: countMissing(false) };
+}

@@ -1,0 +1,28 @@
+import type { LocalDate } from '../local-date';
+
+/** The part that a `MoodEntry` and a `DailyRecord` share. `score` is null on an unlogged day. */
+export interface DatedScore {
+  date: LocalDate;
+  score: number | null;
+}
+
+export interface ScoreSummary {
+  dayCount: number;
+  /** Not rounded. */
+  meanScore: number;
+}
+
+/** Returns the scores of the logged `days`. */
+export function listScores(days: DatedScore[]): number[] {
+  return days.map((day) => day.score).filter((score) => score !== null);
+}
+
+/** Returns the count and mean of the logged `days`, or null if none is logged. */
+export function summarizeScores(days: DatedScore[]): ScoreSummary | null {
+  const scores = listScores(days);
+  return scores.length > 0 ? { dayCount: scores.length, meanScore: calculateMean(scores) } : null;
+}
+
+export function calculateMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
