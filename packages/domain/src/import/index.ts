@@ -1,1 +1,1 @@
-export {};
+export { isImportFile } from './import-format';
