@@ -1,1 +1,3 @@
+export * from './challenge-progress';
 export * from './challenge';
+export * from './qualifying-dates';

@@ -2,13 +2,24 @@ import type { Habit } from './habit';
 
 export const FREE_HABIT_LIMIT = 5;
 
+/** Returns the habits that are not archived, ordered by `sort`. */
+export function getActiveHabits(habits: Habit[]): Habit[] {
+  return habits.filter((habit) => !habit.archived).sort((a, b) => a.sort - b.sort);
+}
+
 /** Returns whether one more habit may be added or unarchived. */
 export function canActivateHabit(habits: Habit[], isPaid: boolean): boolean {
-  return isPaid || habits.filter((habit) => !habit.archived).length < FREE_HABIT_LIMIT;
+  return isPaid || getActiveHabits(habits).length < FREE_HABIT_LIMIT;
 }
 
 /** Returns the active habits that can be ticked and edited, ordered by `sort`. */
 export function getWritableHabits(habits: Habit[], isPaid: boolean): Habit[] {
-  const activeHabits = habits.filter((habit) => !habit.archived).sort((a, b) => a.sort - b.sort);
+  const activeHabits = getActiveHabits(habits);
   return isPaid ? activeHabits : activeHabits.slice(0, FREE_HABIT_LIMIT);
+}
+
+/** Returns the ids of the active habits that exceed the limit after a downgrade. */
+export function getReadOnlyHabitIds(habits: Habit[], isPaid: boolean): Set<string> {
+  const readOnlyHabits = isPaid ? [] : getActiveHabits(habits).slice(FREE_HABIT_LIMIT);
+  return new Set(readOnlyHabits.map((habit) => habit.id));
 }

@@ -1,0 +1,37 @@
+import { getHabitDayStatus, getReadOnlyHabitIds, type Habit, type HabitLog } from '../habit';
+import { type HealthDay, SLEEP_MINUTES_THRESHOLD } from '../health';
+import type { LocalDate } from '../local-date';
+
+/**
+ * Returns the dates on which at least one habit was scheduled and every scheduled habit was done.
+ * Read-only habits are excluded. An archived habit counts on the days before it was archived.
+ */
+export function listAllHabitsDoneDates(
+  habits: Habit[],
+  logs: HabitLog[],
+  isPaid: boolean,
+): LocalDate[] {
+  const readOnlyIds = getReadOnlyHabitIds(habits, isPaid);
+  const requiredHabits = habits.filter((habit) => !readOnlyIds.has(habit.id));
+  const logsByKey = new Map(logs.map((log) => [`${log.date}/${log.habitId}`, log]));
+  return [...new Set(logs.map((log) => log.date))].filter((date) => {
+    const statuses = requiredHabits.map((habit) =>
+      getHabitDayStatus(habit, date, logsByKey.get(`${date}/${habit.id}`)),
+    );
+    return statuses.includes('done') && !statuses.includes('missed');
+  });
+}
+
+export function listSleepGoalDates(healthDays: HealthDay[]): LocalDate[] {
+  return healthDays
+    .filter(({ sleepMinutes }) => sleepMinutes !== null && sleepMinutes >= SLEEP_MINUTES_THRESHOLD)
+    .map((healthDay) => healthDay.date);
+}
+
+/** Returns whether sleep data is arriving. Steps alone are not enough. */
+export function canStartSleepChallenge(
+  isHealthEnabled: boolean,
+  recentHealthDays: HealthDay[],
+): boolean {
+  return isHealthEnabled && recentHealthDays.some(({ sleepMinutes }) => sleepMinutes !== null);
+}
