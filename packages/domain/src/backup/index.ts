@@ -1,1 +1,7 @@
-export {};
+export * from './backup-error';
+export * from './parse-backup';
+export { isBackupFile } from './parse-json-file';
+export * from './record-summary';
+export * from './restored-settings';
+export { serializeBackup } from './serialize-backup';
+export type { BackupTableName } from './tables';

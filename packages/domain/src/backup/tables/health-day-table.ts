@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import type { HealthDay } from '../../health';
+import { countSchema, defineTable, localDateSchema, timestampSchema } from './backup-table';
+
+export const healthDayTable = defineTable({
+  name: 'health_days',
+  columns: {
+    date: localDateSchema,
+    steps: v.nullable(countSchema),
+    sleep_minutes: v.nullable(countSchema),
+    synced_at: timestampSchema,
+  },
+  toRow: (day: HealthDay) => ({
+    date: day.date,
+    steps: day.steps,
+    sleep_minutes: day.sleepMinutes,
+    synced_at: new Date(day.syncedAt),
+  }),
+  toRecord: (row) => ({
+    date: row.date,
+    steps: row.steps,
+    sleepMinutes: row.sleep_minutes,
+    syncedAt: row.synced_at,
+  }),
+});

@@ -1,0 +1,17 @@
+import { DEFAULT_SETTINGS, type UserData } from '../src';
+
+/** Returns the data of an onboarded user with no records. */
+export function buildUserData(overrides: Partial<UserData> = {}): UserData {
+  return {
+    moodEntries: [],
+    moodTags: [],
+    habits: [],
+    habitLogs: [],
+    journalEntries: [],
+    insights: [],
+    challenges: [],
+    healthDays: [],
+    settings: { ...DEFAULT_SETTINGS, onboardingDone: true },
+    ...overrides,
+  };
+}
