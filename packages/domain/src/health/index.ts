@@ -1,1 +1,4 @@
+export * from './build-health-days';
 export * from './health-day';
+export * from './health-sync-plan';
+export type { SleepSample } from './sleep-minutes';

@@ -1,1 +1,2 @@
-export {};
+export * from './reminder-plan';
+export * from './reminder-time';

@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PrivacyScreen } from '../../src/services/privacy-screen';
+
+export class FakePrivacyScreen implements PrivacyScreen {
+  readonly Overlay = FakeOverlay;
+  isPreviewHidden = false;
+
+  async setPreviewHidden(isHidden: boolean): Promise<void> {
+    this.isPreviewHidden = isHidden;
+  }
+}
+
+function FakeOverlay({ children }: PropsWithChildren): ReactElement {
+  return <View style={StyleSheet.absoluteFill}>{children}</View>;
+}
