@@ -1,1 +1,2 @@
-export {};
+export type { MonthlyAverage } from './monthly-average';
+export * from './monthly-report';
