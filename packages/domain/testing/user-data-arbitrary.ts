@@ -28,7 +28,16 @@ import {
 
 const text = fc.oneof(
   fc.string({ unit: 'grapheme' }),
-  fc.constantFrom('', ' a\r\nb\t', '"\\{}', "'); drop table habits; --", '=1+1', '007', 'null', '기분 🙂'),
+  fc.constantFrom(
+    '',
+    ' a\r\nb\t',
+    '"\\{}',
+    "'); drop table habits; --",
+    '=1+1',
+    '007',
+    'null',
+    '기분 🙂',
+  ),
   fc.constant('Longer than the limits of the forms. '.repeat(60)),
 );
 const id = fc.oneof(fc.uuid(), fc.constantFrom('__proto__', "it's", '1', '산책'));

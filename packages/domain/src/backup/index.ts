@@ -1,6 +1,5 @@
 export * from './backup-error';
 export * from './parse-backup';
-export { isBackupFile } from './parse-json-file';
 export * from './record-summary';
 export * from './restored-settings';
 export { serializeBackup } from './serialize-backup';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isImportFile } from '../import';
 import type { Settings } from '../settings';
 import type { UserData } from '../user-data';
 import { BackupError } from './backup-error';
@@ -55,6 +56,9 @@ export function parseBackup(bytes: Uint8Array): UserData {
 }
 
 function parseDocument(bytes: Uint8Array): BackupDocument {
+  if (isImportFile(bytes)) {
+    throw new BackupError({ code: 'otherApp' });
+  }
   const json = parseJsonFile(bytes);
   if (!v.is(documentSchema, json)) {
     throw new BackupError({ code: 'notBackup' });

@@ -1,10 +1,5 @@
 import { BackupError } from './backup-error';
 
-/** Returns whether `bytes` look like a backup of this app, valid or not. */
-export function isBackupFile(bytes: Uint8Array): boolean {
-  return new TextDecoder().decode(bytes).includes('"schema_version"');
-}
-
 /** Throws a `BackupError` unless `bytes` are one complete JSON value in UTF-8. */
 export function parseJsonFile(bytes: Uint8Array): unknown {
   const text = decodeText(bytes);
@@ -20,7 +15,8 @@ function decodeText(bytes: Uint8Array): string {
     // `stream` accepts a partial last character, so that such a file is reported as truncated.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
   } catch {
-    throw new BackupError({ code: isBackupFile(bytes) ? 'notUtf8' : 'notJson' });
+    const isBackup = new TextDecoder().decode(bytes).includes('"schema_version"');
+    throw new BackupError({ code: isBackup ? 'notUtf8' : 'notJson' });
   }
 }
 

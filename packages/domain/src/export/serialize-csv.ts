@@ -9,7 +9,11 @@ const LIST_SEPARATOR = ' | ';
 /** Returns RFC 4180 text. A cell that a spreadsheet would evaluate is prefixed with `'`. */
 export function serializeCsv(columnNames: string[], rows: unknown[][]): string {
   const cellRows = rows.map((row) => row.map(formatCell));
-  const text = Papa.unparse([columnNames, ...cellRows], { escapeFormulae: FORMULA_PREFIX });
+  const text = Papa.unparse([columnNames, ...cellRows], {
+    escapeFormulae: FORMULA_PREFIX,
+    // Some spreadsheets split at semicolons and tabs as well as commas.
+    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
   return `${BYTE_ORDER_MARK}${text}\r\n`;
 }
 

@@ -1,8 +1,20 @@
-import { buildHeatmapCells, calculateWeekdayMoods, type HeatmapCell, type WeekdayMood } from '../analysis';
+import {
+  buildHeatmapCells,
+  calculateWeekdayMoods,
+  type HeatmapCell,
+  type WeekdayMood,
+} from '../analysis';
 import { calculateCompletionRate, type CompletionRate, type Habit } from '../habit';
 import type { Insight } from '../insight';
 import { type DateRange, getMonthRange, isInRange, type LocalDate } from '../local-date';
-import { countTagUsage, mergeWithDefaultTags, MOOD_SCORES, type MoodEntry, type MoodScore, type MoodTag } from '../mood';
+import {
+  countTagUsage,
+  mergeWithDefaultTags,
+  MOOD_SCORES,
+  type MoodEntry,
+  type MoodScore,
+  type MoodTag,
+} from '../mood';
 import type { UserRecords } from '../user-data';
 import { compareAverages, type MonthlyAverage } from './monthly-average';
 
