@@ -1,0 +1,31 @@
+import type { LocalDate } from '../local-date';
+import type { Language } from '../settings';
+import { getCoachingDate } from './coaching';
+import type { Insight } from './insight';
+import type { InsightRequest } from './insight-contract';
+import type { Statement } from './statement';
+
+export interface RequestPolicy {
+  aiEnabled: boolean;
+  isPaid: boolean;
+  today: LocalDate;
+}
+
+/** Returns whether the model may be asked to word `insight`. If not, its template is final. */
+export function canRequestText(
+  insight: Insight,
+  { aiEnabled, isPaid, today }: RequestPolicy,
+): boolean {
+  const isExpired = insight.kind === 'coaching' && getCoachingDate(insight) !== today;
+  return aiEnabled && !isExpired && (isPaid || insight.kind === 'first');
+}
+
+export function buildInsightRequest(
+  { kind }: Insight,
+  { stats }: Statement,
+  language: Language,
+): InsightRequest {
+  return 'action' in stats
+    ? { kind: 'coaching', language, stats }
+    : { kind: kind === 'first' ? kind : 'weekly', language, stats };
+}

@@ -1,0 +1,59 @@
+import type { AnalysisInput } from '../analysis';
+import {
+  addDays,
+  type DateRange,
+  DAYS_PER_WEEK,
+  getWeekRange,
+  type LocalDate,
+} from '../local-date';
+import { type Candidate, isAboutPeriod } from './candidate';
+import { summarizePeriod } from './period-summary';
+import { rankCandidates } from './rank-candidates';
+import { createInsightDraft, type InsightDraft, listTopics } from './statement';
+
+/** A pattern is not stated again at the same evidence level within this number of insights. */
+export const WEEKLY_HISTORY_LENGTH = 12;
+
+/** A smaller gap at the 'early' level is too likely to be chance to lead a weekly insight. */
+const MIN_EARLY_MOOD_GAP = 0.5;
+
+export function getLastCompleteWeek(today: LocalDate): DateRange {
+  return getWeekRange(addDays(today, -DAYS_PER_WEEK));
+}
+
+/**
+ * Returns what was different about `week`, followed by a pattern if a new one ranks higher.
+ * `history` is the earlier first and weekly insights, newest first.
+ * Returns null if `week` has fewer than `MIN_PERIOD_DAY_COUNT` logged days.
+ */
+export function draftWeeklyInsight(
+  input: AnalysisInput,
+  week: DateRange,
+  history: InsightDraft[],
+): InsightDraft | null {
+  if (!summarizePeriod(input.moodEntries, week)) {
+    return null;
+  }
+  const candidates = rankCandidates(input, week).filter(
+    ({ category, magnitude }) => category !== 'early' || magnitude >= MIN_EARLY_MOOD_GAP,
+  );
+  const newCandidates = excludeRepetitions(candidates, history);
+  const weekCandidate = newCandidates.find(isAboutPeriod) ?? candidates.find(isAboutPeriod);
+  if (!weekCandidate) {
+    return null;
+  }
+  const [topCandidate = weekCandidate] = newCandidates;
+  return createInsightDraft('weekly', week, {
+    statement: topCandidate.statement,
+    introduction: topCandidate === weekCandidate ? undefined : weekCandidate.statement,
+  });
+}
+
+function excludeRepetitions(candidates: Candidate[], history: InsightDraft[]): Candidate[] {
+  const previousTopics = history.slice(0, 1).flatMap(listTopics);
+  const recentTopics = history.slice(0, WEEKLY_HISTORY_LENGTH).flatMap(listTopics);
+  return candidates.filter((candidate) => {
+    const topics = isAboutPeriod(candidate) ? previousTopics : recentTopics;
+    return !topics.includes(candidate.statement.topic);
+  });
+}
