@@ -9,14 +9,14 @@ export function createBrowserDocumentService(): DocumentService {
   return {
     async pickDocument() {
       const file = await selectFile();
-      if (!file) {
-        return null;
-      }
-      return {
-        name: file.name,
-        sizeBytes: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      };
+      return file
+        ? { uri: URL.createObjectURL(file), name: file.name, sizeBytes: file.size }
+        : null;
+    },
+
+    async readDocument({ uri }) {
+      const response = await fetch(uri);
+      return new Uint8Array(await response.arrayBuffer());
     },
 
     async shareFile({ name, mimeType, content }) {

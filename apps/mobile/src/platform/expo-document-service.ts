@@ -23,8 +23,11 @@ export function createDocumentService(): DocumentService {
         return null;
       }
       // Android providers may omit `asset.size`, so the size comes from the cached copy.
-      const file = new File(asset.uri);
-      return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+      return { uri: asset.uri, name: asset.name, sizeBytes: new File(asset.uri).size };
+    },
+
+    async readDocument({ uri }) {
+      return new File(uri).bytes();
     },
 
     async shareFile({ name, mimeType, content }) {

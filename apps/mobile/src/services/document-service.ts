@@ -1,8 +1,9 @@
+/** Plain data, so that it can be a route parameter. */
 export interface PickedDocument {
+  uri: string;
   name: string;
   /** Known before the content is read, so that an oversized file can be refused unread. */
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
 }
 
 export interface GeneratedFile {
@@ -21,6 +22,7 @@ export interface HtmlDocument {
 export interface DocumentService {
   /** Opens the system file picker. Resolves to null if the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  readDocument(document: PickedDocument): Promise<Uint8Array>;
   /** Opens the share sheet. Resolves when it closes; the system reports no outcome. */
   shareFile(file: GeneratedFile): Promise<void>;
   /** Prints `document` to a PDF file and opens the share sheet. */

@@ -5,22 +5,41 @@ import type {
   PickedDocument,
 } from '../../src/services/document-service';
 
+interface FakeFile {
+  name: string;
+  content: string | Uint8Array;
+  /** Defaults to the size of `content`. */
+  sizeBytes?: number;
+}
+
 export class FakeDocumentService implements DocumentService {
-  /** The result of `pickDocument`. Null simulates a cancelled picker. */
-  pickedDocument: PickedDocument | null = null;
   /** The files passed to `shareFile` and `sharePdf` since the last `deleteCachedFiles`. */
   sharedFiles: GeneratedFile[] = [];
   sharedPdfs: HtmlDocument[] = [];
   /** If set, `shareFile` and `sharePdf` reject with it. */
   shareError: Error | null = null;
+  readCount = 0;
 
-  setPickedFile({ name, content }: Pick<GeneratedFile, 'name' | 'content'>): void {
-    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-    this.pickedDocument = { name, sizeBytes: bytes.length, readBytes: async () => bytes };
+  private pickedDocument: PickedDocument | null = null;
+  private pickedBytes: Uint8Array = new Uint8Array();
+
+  /** Until this is called, `pickDocument` simulates a cancelled picker. */
+  setPickedFile({ name, content, sizeBytes }: FakeFile): void {
+    this.pickedBytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    this.pickedDocument = {
+      uri: `file:///${name}`,
+      name,
+      sizeBytes: sizeBytes ?? this.pickedBytes.length,
+    };
   }
 
   async pickDocument(): Promise<PickedDocument | null> {
     return this.pickedDocument;
+  }
+
+  async readDocument(): Promise<Uint8Array> {
+    this.readCount += 1;
+    return this.pickedBytes;
   }
 
   async shareFile(file: GeneratedFile): Promise<void> {
