@@ -1,4 +1,5 @@
 export * from './analysis';
+export * from './app-lock';
 export * from './backup';
 export * from './challenge';
 export * from './entitlement';

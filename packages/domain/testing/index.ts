@@ -1,1 +1,2 @@
 export * from './record-builders';
+export * from './user-data-builder';

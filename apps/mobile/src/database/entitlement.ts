@@ -1,0 +1,14 @@
+import { DEFAULT_ENTITLEMENT, type Entitlement } from '@mood-habit-journal/domain';
+import type { Observable } from 'rxjs';
+import type { Database } from './database';
+import { entitlementTable } from './models/entitlement-table';
+import { fetchRecords, observeTables } from './read-records';
+
+export async function fetchEntitlement(database: Database): Promise<Entitlement> {
+  const [entitlement] = await fetchRecords(database, entitlementTable);
+  return entitlement ?? DEFAULT_ENTITLEMENT;
+}
+
+export function observeEntitlement(database: Database): Observable<Entitlement> {
+  return observeTables(database, [entitlementTable], () => fetchEntitlement(database));
+}
