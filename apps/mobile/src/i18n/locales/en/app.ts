@@ -1,0 +1,28 @@
+export const app = {
+  tabs: {
+    Today: 'Today',
+    Habits: 'Habits',
+    Insights: 'Insights',
+    Settings: 'Settings',
+  },
+  save: 'Save',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  edit: 'Edit',
+  done: 'Done',
+  close: 'Close',
+  back: 'Back',
+  retry: 'Try again',
+  loading: 'Loading',
+  pro: 'Pro',
+  saveFailed: 'That couldn’t be saved. Check your phone’s free storage and try again.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'They haven’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  openFailedTitle: 'Your diary couldn’t be opened',
+  openFailedMessage:
+    'Nothing was deleted. Check that your phone has free storage and that the app is up to date, then try again.',
+  errorTitle: 'Something went wrong',
+  errorMessage: 'Everything you saved is still on your phone.',
+};

@@ -1,0 +1,3 @@
+import type { TranslationWithoutSingular } from '../../translation';
+
+export const insightFeed: TranslationWithoutSingular['insightFeed'] = {};

@@ -1,0 +1,4 @@
+export interface NetworkMonitor {
+  isOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

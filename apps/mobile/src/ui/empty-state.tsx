@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { radius, spacing } from './theme-tokens';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** The next step, usually a `Button`. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column gap="md" style={styles.container}>
+      <View style={[styles.badge, { backgroundColor: colors.accentMuted }]}>
+        <Icon icon={icon} color="accent" size={32} />
+      </View>
+      <Text role="heading" variant="headline" align="center">
+        {title}
+      </Text>
+      <Text variant="callout" color="textSecondary" align="center">
+        {message}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.xl },
+  badge: { alignSelf: 'center', padding: spacing.lg, borderRadius: radius.full },
+});

@@ -1,0 +1,105 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch } from 'react-native';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { spacing } from './theme-tokens';
+import { Touchable } from './touchable';
+
+interface RowLabelProps {
+  title: string;
+  description?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+}
+
+/** A row that is not itself a control. */
+export function ListRow({
+  title,
+  description,
+  icon,
+  isDestructive,
+  trailing,
+}: RowLabelProps & { trailing?: ReactNode }): ReactNode {
+  return (
+    <Row style={styles.row}>
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      <Column fill>
+        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+interface ButtonRowProps extends RowLabelProps {
+  onPress: () => void;
+  disabled?: boolean;
+  /** Defaults to a chevron. */
+  trailing?: ReactNode;
+}
+
+export function ButtonRow({
+  onPress,
+  disabled,
+  trailing = <Icon icon={ChevronRight} size={20} />,
+  ...label
+}: ButtonRowProps): ReactNode {
+  return (
+    <Touchable role="button" disabled={disabled} onPress={onPress}>
+      <ListRow {...label} trailing={trailing} />
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends RowLabelProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, onPress, ...label }: RadioRowProps): ReactNode {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
+      <ListRow {...label} trailing={isSelected && <Icon icon={Check} color="accent" />} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowLabelProps {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onValueChange, disabled, ...label }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...label}
+      trailing={
+        <Switch
+          aria-label={label.title}
+          value={value}
+          onValueChange={onValueChange}
+          disabled={disabled}
+          trackColor={{ true: colors.accent, false: colors.border }}
+          thumbColor={colors.surface}
+          ios_backgroundColor={colors.border}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { useHeaderHeight } from '@react-navigation/elements';
+import type { ReactNode } from 'react';
+import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from './theme-tokens';
+
+/** Fills the screen below the navigation bar, and shrinks to stay above the keyboard. */
+export function KeyboardSafeView({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={styles.fill}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Returns the padding that keeps the last element of a screen above the home indicator. */
+export function useBottomPadding(): { paddingBottom: number } {
+  return { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
+}
+
+interface ScrollScreenProps {
+  children: ReactNode;
+  /** The main action. It stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function ScrollScreen({ children, footer }: ScrollScreenProps): ReactNode {
+  const bottomPadding = useBottomPadding();
+  return (
+    <KeyboardSafeView>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && bottomPadding]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </KeyboardSafeView>
+  );
+}
+
+/** A virtualized list with the same margins as `ScrollScreen`. */
+export function ListScreen<Item>(props: FlatListProps<Item>): ReactNode {
+  const bottomPadding = useBottomPadding();
+  return (
+    <KeyboardSafeView>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.listContent, bottomPadding]}
+        {...props}
+      />
+    </KeyboardSafeView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { padding: spacing.lg, gap: spacing.lg },
+  listContent: { padding: spacing.lg, gap: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+});
