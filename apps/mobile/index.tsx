@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import { App } from './src/app-root/app';
+import { openDatabase } from './src/database/database';
+import { createDeviceServices } from './src/platform/device-services';
+import { createEntitlementStore } from './src/platform/expo-iap-entitlement-store';
+import { openExpoSqliteConnection } from './src/platform/expo-sqlite-connection';
+import { createAdBanner } from './src/platform/google-mobile-ads-ad-banner';
+import { createAdService } from './src/platform/google-mobile-ads-ad-service';
+import { createHealthKitHealthSource } from './src/platform/healthkit-health-source';
+import { createHttpInsightClient } from './src/platform/http-insight-client';
+import { readPublicEnvironment } from './src/platform/public-environment';
+import type { Services } from './src/services/services';
+
+const environment = readPublicEnvironment();
+const deviceServices = createDeviceServices();
+
+const services: Services = {
+  ...deviceServices,
+  AdBanner: createAdBanner(environment.bannerUnitIds),
+  adService: createAdService(),
+  entitlementStore: createEntitlementStore(environment.productIds, deviceServices.clock),
+  healthSource: createHealthKitHealthSource(),
+  insightClient: createHttpInsightClient(environment.insightUrl),
+  legalUrls: environment.legalUrls,
+  openDatabase: async () => openDatabase(openExpoSqliteConnection('journal.db')),
+};
+
+registerRootComponent(() => <App services={services} />);

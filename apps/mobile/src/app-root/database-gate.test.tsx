@@ -1,0 +1,41 @@
+import { render, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../test/fakes/fake-services';
+import { createTestDatabase } from '../../test/test-database';
+import { flushUpdates, pressButton } from '../../test/user-actions';
+import { updateSettings } from '../database/settings';
+import { App } from './app';
+
+async function renderAppWithFailedOpen() {
+  const { database } = await createTestDatabase();
+  await updateSettings(database, { onboardingDone: true });
+  const services = createFakeServices('2027-01-06T12:00', false);
+  const openDatabase = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'))
+    .mockResolvedValue(database);
+  render(<App services={{ ...services, openDatabase }} />);
+  await flushUpdates();
+  return services;
+}
+
+describe('when the database fails to open', () => {
+  it('shows the retry screen', async () => {
+    await renderAppWithFailedOpen();
+
+    expect(screen.getByText('Your diary couldn’t be opened')).toBeOnTheScreen();
+  });
+
+  it('hides the splash screen', async () => {
+    const { systemUi } = await renderAppWithFailedOpen();
+
+    expect(systemUi.hideSplashScreen).toHaveBeenCalled();
+  });
+
+  it('opens the app after a successful retry', async () => {
+    await renderAppWithFailedOpen();
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('button', { name: 'Insights' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SupportCard({ fallback }: { fallback: ReactNode }): ReactNode {
+  return fallback;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OnboardingScreen({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
