@@ -25,3 +25,16 @@ export function summarizeRecords(records: UserRecords): RecordSummary {
     doneLogCount: doneLogs.length,
   };
 }
+
+/** Ignores insights and health days, which the app writes by itself. */
+export function isEmptyDiary({
+  moodEntries,
+  moodTags,
+  journalEntries,
+  habits,
+  challenges,
+}: UserRecords): boolean {
+  return [moodEntries, moodTags, journalEntries, habits, challenges].every(
+    (records) => records.length === 0,
+  );
+}

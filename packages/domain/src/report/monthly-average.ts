@@ -3,7 +3,9 @@ import { calculateMean } from '../analysis/score-summary';
 import { type DateRange, isInRange, type LocalDate } from '../local-date';
 import type { UserRecords } from '../user-data';
 
-/** Mood is rounded to one decimal place; sleep (in minutes) and steps to integers. */
+const MINUTES_PER_HOUR = 60;
+
+/** Mood and sleep (in hours) are rounded to one decimal place, and steps to an integer. */
 export interface MonthlyAverage {
   metric: 'mood' | 'sleep' | 'steps';
   mean: number | null;
@@ -12,7 +14,7 @@ export interface MonthlyAverage {
   change: number | null;
 }
 
-/** Returns the averages of mood, and of each health metric that either month has a value for. */
+/** Returns the averages of each metric that either month has a value for. */
 export function compareAverages(
   { moodEntries, healthDays }: Pick<UserRecords, 'moodEntries' | 'healthDays'>,
   month: DateRange,
@@ -23,7 +25,7 @@ export function compareAverages(
     records: TRecord[],
     getValue: (record: TRecord) => number | null,
   ): MonthlyAverage {
-    const roundValue = metric === 'mood' ? roundToTenth : roundToInteger;
+    const roundValue = metric === 'steps' ? roundToInteger : roundToTenth;
     const mean = calculateRangeMean(records, getValue, month);
     const previousMean = calculateRangeMean(records, getValue, previousMonth);
     return {
@@ -34,11 +36,13 @@ export function compareAverages(
     };
   }
 
-  const healthAverages = [
-    compareMetric('sleep', healthDays, (day) => day.sleepMinutes),
+  return [
+    compareMetric('mood', moodEntries, (entry) => entry.score),
+    compareMetric('sleep', healthDays, ({ sleepMinutes }) =>
+      sleepMinutes === null ? null : sleepMinutes / MINUTES_PER_HOUR,
+    ),
     compareMetric('steps', healthDays, (day) => day.steps),
   ].filter(({ mean, previousMean }) => mean !== null || previousMean !== null);
-  return [compareMetric('mood', moodEntries, (entry) => entry.score), ...healthAverages];
 }
 
 function calculateRangeMean<TRecord extends { date: LocalDate }>(

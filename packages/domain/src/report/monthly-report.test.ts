@@ -61,8 +61,8 @@ describe('buildMonthlyReport', () => {
       { date: '2026-12-02', steps: null, sleepMinutes: null, syncedAt: 0 },
     ];
 
-    expect(buildReport({ healthDays }).averages.slice(1)).toEqual([
-      { metric: 'sleep', mean: 420, previousMean: 450, change: -30 },
+    expect(buildReport({ healthDays }).averages).toEqual([
+      { metric: 'sleep', mean: 7, previousMean: 7.5, change: -0.5 },
     ]);
   });
 
