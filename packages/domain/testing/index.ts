@@ -1,2 +1,3 @@
 export * from './record-builders';
 export * from './user-data-builder';
+export * from './series-builders';

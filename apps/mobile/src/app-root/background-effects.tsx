@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ChallengeSync } from '../features/challenges/challenge-sync';
-import { UndoExpiry } from '../features/data-transfer/undo-expiry';
 import { HealthSync } from '../features/health/health-sync';
 import { InsightSync } from '../features/insight-feed/insight-sync';
 import { EntitlementSync } from '../features/paywall/entitlement-sync';
@@ -15,7 +14,6 @@ export function BackgroundEffects(): ReactNode {
       <HealthSync />
       <ReminderSync />
       <ChallengeSync />
-      <UndoExpiry />
     </>
   );
 }

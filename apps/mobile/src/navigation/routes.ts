@@ -1,4 +1,4 @@
-import type { LocalDate } from '@mood-habit-journal/domain';
+import type { DateRange, LocalDate } from '@mood-habit-journal/domain';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -25,7 +25,7 @@ export type StackParamList = {
   HabitDetail: { habitId: string };
   Challenges: undefined;
   DayDetail: { date: LocalDate };
-  PatternDetail: { factorId: string };
+  PatternDetail: { factorId: string; range: DateRange };
   InsightHistory: undefined;
   YearInReview: undefined;
   Language: undefined;
