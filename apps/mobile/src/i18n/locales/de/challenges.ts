@@ -1,3 +1,38 @@
 import type { Translation } from '../../translation';
 
-export const challenges: Translation['challenges'] = {};
+export const challenges: Translation['challenges'] = {
+  title: 'Challenges',
+  summary: 'Fünf kleine Ziele in deinem Tempo',
+  introduction: 'Dein Fortschritt zählt ab dem Starttag ganz von selbst.',
+  name: {
+    mood_streak: 'Eine Woche am Stück',
+    journal_days: 'Liebes Tagebuch',
+    all_habits: 'Alles abgehakt',
+    mood_total: 'Lern dich kennen',
+    sleep_days: 'Ausgeschlafen',
+  },
+  goal: {
+    mood_streak: 'Trage deine Stimmung {{target}} Tage in Folge ein',
+    journal_days: 'Schreib an {{target}} Tagen Tagebuch',
+    all_habits: 'Erledige an {{target}} Tagen alle Gewohnheiten',
+    mood_total: 'Trage deine Stimmung an insgesamt {{target}} Tagen ein',
+    sleep_days: 'Schlaf in {{target}} Nächten mindestens 7 Stunden',
+  },
+  progress: '{{progress}} von {{target}} Tagen',
+  startedOn: 'Seit {{date}}',
+  completed: 'Geschafft',
+  start: 'Starten',
+  restart: 'Neu starten',
+  abandon: 'Beenden',
+  actionLabel: '{{action}}: {{name}}',
+  abandonTitle: 'Diese Challenge beenden?',
+  abandonMessage: 'Du kannst sie jederzeit von vorn beginnen.',
+  keepGoing: 'Weitermachen',
+  celebration: 'Stark! Du hast die Challenge „{{name}}“ geschafft.',
+  note: {
+    needsSleepData:
+      'Braucht Schlafdaten aus Apple Health. Du kannst es in den Einstellungen verbinden.',
+    healthUnavailable: 'Braucht Schlafdaten, die die App auf diesem Gerät nicht lesen kann.',
+    needsHabit: 'Füge eine Gewohnheit hinzu, damit Tage zählen.',
+  },
+};

@@ -1,1 +1,35 @@
-export const challenges = {};
+export const challenges = {
+  title: 'Challenges',
+  summary: 'Five small goals, at your own pace',
+  introduction: 'Progress counts by itself, from the day you start.',
+  name: {
+    mood_streak: 'A week in a row',
+    journal_days: 'Dear diary',
+    all_habits: 'Clean sweep',
+    mood_total: 'Know yourself',
+    sleep_days: 'Well rested',
+  },
+  goal: {
+    mood_streak: 'Log your mood {{target}} days in a row',
+    journal_days: 'Write in your journal on {{target}} days',
+    all_habits: 'Complete all your habits on {{target}} days',
+    mood_total: 'Log your mood on {{target}} days in total',
+    sleep_days: 'Sleep at least 7 hours on {{target}} nights',
+  },
+  progress: '{{progress}} of {{target}} days',
+  startedOn: 'Since {{date}}',
+  completed: 'Completed',
+  start: 'Start',
+  restart: 'Start again',
+  abandon: 'Abandon',
+  actionLabel: '{{action}}: {{name}}',
+  abandonTitle: 'Abandon this challenge?',
+  abandonMessage: 'You can start it afresh whenever you like.',
+  keepGoing: 'Keep going',
+  celebration: 'Well done! You completed the challenge “{{name}}”.',
+  note: {
+    needsSleepData: 'Needs sleep data from Apple Health. You can connect it in Settings.',
+    healthUnavailable: 'Needs sleep data, which the app can’t read on this device.',
+    needsHabit: 'Add a habit for days to count.',
+  },
+};

@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const music: Translation['music'] = {};
+export const music: Translation['music'] = {
+  title: 'Música',
+  todayMood: 'Ánimo de hoy: {{mood}}',
+  name: {
+    '1': 'Reconfortante',
+    '2': 'Un suave impulso',
+    '3': 'Concentración',
+    '4': 'Buenas vibras',
+    '5': 'Celebración',
+  },
+  description: {
+    '1': 'Canciones suaves para acompañarte.',
+    '2': 'Canciones tranquilas con un poco de luz.',
+    '3': 'Sonidos serenos para un día sereno.',
+    '4': 'Melodías cálidas para un buen día.',
+    '5': 'Sube el volumen. Hoy lo merece.',
+  },
+  open: 'Abrir en Spotify',
+  privacyNote: 'Se abre una búsqueda de listas. Spotify solo recibe las palabras de búsqueda.',
+  openFailed: 'No se pudo abrir Spotify. Comprueba que tienes la app o un navegador.',
+  emptyTitle: '¿Cómo estás hoy?',
+  emptyMessage: 'Registra tu ánimo y te sugerimos música a juego.',
+  checkIn: 'Registrar ánimo',
+};

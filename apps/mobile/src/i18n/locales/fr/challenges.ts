@@ -1,3 +1,38 @@
 import type { Translation } from '../../translation';
 
-export const challenges: Translation['challenges'] = {};
+export const challenges: Translation['challenges'] = {
+  title: 'Défis',
+  summary: 'Cinq petits objectifs, à votre rythme',
+  introduction: 'Votre progression est comptée automatiquement dès le premier jour.',
+  name: {
+    mood_streak: 'Une semaine d’affilée',
+    journal_days: 'Cher journal',
+    all_habits: 'Carton plein',
+    mood_total: 'Mieux se connaître',
+    sleep_days: 'Nuits paisibles',
+  },
+  goal: {
+    mood_streak: 'Notez votre humeur {{target}} jours de suite',
+    journal_days: 'Écrivez dans votre journal pendant {{target}} jours',
+    all_habits: 'Cochez toutes vos habitudes pendant {{target}} jours',
+    mood_total: 'Notez votre humeur {{target}} jours au total',
+    sleep_days: 'Dormez au moins 7 heures pendant {{target}} nuits',
+  },
+  progress: '{{progress}} sur {{target}} jours',
+  startedOn: 'Depuis le {{date}}',
+  completed: 'Réussi',
+  start: 'Commencer',
+  restart: 'Recommencer',
+  abandon: 'Abandonner',
+  actionLabel: '{{action}} : {{name}}',
+  abandonTitle: 'Abandonner ce défi ?',
+  abandonMessage: 'Vous pourrez le reprendre de zéro quand vous voudrez.',
+  keepGoing: 'Continuer',
+  celebration: 'Bravo ! Vous avez réussi le défi « {{name}} ».',
+  note: {
+    needsSleepData: 'Nécessite les données de sommeil d’Apple Santé, à connecter dans Réglages.',
+    healthUnavailable:
+      'Nécessite des données de sommeil, que l’app ne peut pas lire sur cet appareil.',
+    needsHabit: 'Ajoutez une habitude pour que les jours comptent.',
+  },
+};
