@@ -1,31 +1,41 @@
 import {
   foldText,
+  getJournalPreview,
   type JournalEntry,
   type LocalDate,
   type MoodScore,
 } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
-import type { Observable } from 'rxjs';
+import { defer, type Observable } from 'rxjs';
 import type { Database } from './database';
 import { journalEntryTable } from './models/journal-entry-table';
 import { moodEntryTable } from './models/mood-entry-table';
 import { fetchRecord, fetchRecords, observeTables } from './read-records';
 import { prepareDelete, prepareSave, writeChanges } from './write-records';
 
+export const JOURNAL_PAGE_SIZE = 40;
+
 export interface JournalListItem {
   date: LocalDate;
-  body: string;
+  preview: string;
   score: MoodScore | null;
 }
 
-/** Waits for pending writes, so that a reopened editor starts from the text it last saved. */
 export function observeJournalEntry(
   database: Database,
   date: LocalDate,
 ): Observable<JournalEntry | null> {
   return observeTables(database, [journalEntryTable], () =>
-    database.read(() => fetchRecord(database, journalEntryTable, date)),
+    fetchRecord(database, journalEntryTable, date),
   );
+}
+
+/** Emits once, after pending writes, so that a reopened editor starts from the text it last saved. */
+export function observeInitialJournalEntry(
+  database: Database,
+  date: LocalDate,
+): Observable<JournalEntry | null> {
+  return defer(() => database.read(() => fetchRecord(database, journalEntryTable, date)));
 }
 
 /** Emits the newest `limit` entries whose body contains `searchText`. */
@@ -45,7 +55,11 @@ export function observeJournalList(
     const dates = entries.map((entry) => entry.date);
     const moodEntries = await fetchRecords(database, moodEntryTable, Q.where('id', Q.oneOf(dates)));
     const scoresByDate = new Map(moodEntries.map((entry) => [entry.date, entry.score]));
-    return entries.map(({ date, body }) => ({ date, body, score: scoresByDate.get(date) ?? null }));
+    return entries.map(({ date, body }) => ({
+      date,
+      preview: getJournalPreview(body, searchText),
+      score: scoresByDate.get(date) ?? null,
+    }));
   });
 }
 

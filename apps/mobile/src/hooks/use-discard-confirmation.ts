@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from './app-contexts';
 
 /**
- * Asks before the screen closes while `hasUnsavedInput`. Returns a function that closes the screen
- * without asking, for use after a save.
+ * Asks before the screen closes while `hasUnsavedInput`, unless `trySave` resolves to true.
+ * Returns a function that closes the screen without asking, for use after a save.
  */
-export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
+export function useDiscardConfirmation(
+  hasUnsavedInput: boolean,
+  trySave?: () => Promise<boolean>,
+): () => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const navigation = useNavigation();
@@ -16,6 +19,7 @@ export function useDiscardConfirmation(hasUnsavedInput: boolean): () => void {
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const canClose =
       isClosingRef.current ||
+      (await trySave?.()) ||
       (await dialogs.requestConfirmation({
         title: t('app.discardTitle'),
         message: t('app.discardMessage'),

@@ -1,1 +1,2 @@
 export * from './journal-entry';
+export * from './journal-preview';

@@ -1,3 +1,4 @@
 export * from './editable-days';
 export * from './mood-entry';
 export * from './mood-tag';
+export * from './tag-input';

@@ -1,5 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollScreen } from '../../ui/screen';
+import { TabHeader } from '../../ui/tab-header';
 
+/** `children` are the sections, which belong to their own features. */
 export function SettingsScreen({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen>
+      <TabHeader title={t('app.tabs.Settings')} />
+      {children}
+    </ScrollScreen>
+  );
 }

@@ -1,5 +1,58 @@
-import type { ReactNode } from 'react';
+import type { LocalDate } from '@mood-habit-journal/domain';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Music from 'lucide-react-native/icons/music';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/app-contexts';
+import { useAppNavigation } from '../../navigation/routes';
+import { Column } from '../../ui/layout';
+import { ButtonRow } from '../../ui/list-row';
+import { ScrollScreen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { CheckInCard } from './check-in-card';
+import { DayHeader } from './day-header';
+import { HabitChecklist } from './habit-checklist';
+import { JournalCard } from './journal-card';
+import { useCheckInDraft } from './use-check-in-draft';
 
 export function TodayScreen({ footer }: { footer: ReactNode }): ReactNode {
-  return footer;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const draftState = useCheckInDraft();
+  const [selection, setSelection] = useState({ date: today, selectedOn: today });
+
+  const selectedDate = selection.selectedOn === today ? selection.date : today;
+  // A check-in begun before midnight keeps its day on screen until it is saved.
+  const date = draftState.draft?.score ? draftState.draft.date : selectedDate;
+
+  async function selectDate(nextDate: LocalDate): Promise<void> {
+    if (await draftState.saveDraft()) {
+      setSelection({ date: nextDate, selectedOn: today });
+    }
+  }
+
+  return (
+    <ScrollScreen>
+      <DayHeader date={date} onSelectDate={selectDate} />
+      <Column key={date} gap="lg">
+        <CheckInCard date={date} {...draftState} />
+        <HabitChecklist date={date} />
+        <JournalCard date={date} />
+      </Column>
+      <Section>
+        <ButtonRow
+          icon={BookOpen}
+          title={t('journal.allEntries')}
+          onPress={() => navigation.navigate('JournalList')}
+        />
+        <ButtonRow
+          icon={Music}
+          title={t('today.music')}
+          onPress={() => navigation.navigate('Music')}
+        />
+      </Section>
+      {footer}
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,8 @@
 import type { Translation } from '../../translation';
 
-export const onboarding: Translation['onboarding'] = {};
+export const onboarding: Translation['onboarding'] = {
+  title: 'Entdecke, was zu deinen guten Tagen gehört',
+  subtitle:
+    'Zweimal tippen am Tag, nach einer Woche die erste Erkenntnis. Ohne Konto: Dein Tagebuch bleibt auf deinem Handy.',
+  start: 'Los geht’s',
+};

@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const today: Translation['today'] = {};
+export const today: Translation['today'] = {
+  today: 'Heute',
+  yesterday: 'Gestern',
+  daysAgo_one: 'Vor {{count}} Tag',
+  daysAgo_other: 'Vor {{count}} Tagen',
+  previousDay: 'Vorheriger Tag',
+  nextDay: 'Nächster Tag',
+  backToToday: 'Zurück zu heute',
+  logYesterday: 'Noch wach? Gestern eintragen',
+  questionToday: 'Wie geht es dir heute?',
+  questionPast: 'Wie ging es dir an dem Tag?',
+  saved: 'Gespeichert',
+  editCheckIn: 'Check-in bearbeiten: {{summary}}',
+  removeCheckIn: 'Check-in entfernen',
+  removeTitle: 'Diesen Check-in entfernen?',
+  removeMessage: 'Gewohnheiten und Tagebucheintrag des Tages bleiben erhalten.',
+  allTags: 'Alle Stichwörter zeigen',
+  fewerTags: 'Weniger zeigen',
+  habitsTitle: 'Gewohnheiten',
+  addFirstHabit: 'Erste Gewohnheit anlegen',
+  addFirstHabitHint: 'Sieh, was zu deinen besseren Tagen gehört',
+  noHabitsDue: 'Für diesen Tag ist nichts geplant',
+  music: 'Musik für deine Stimmung',
+};

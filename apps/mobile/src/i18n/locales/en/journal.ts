@@ -1,1 +1,17 @@
-export const journal = {};
+export const journal = {
+  title: 'Journal',
+  allEntries: 'All journal entries',
+  bodyLabel: 'Journal entry',
+  placeholder: 'Write a few lines…',
+  saved: 'Saved',
+  savesAutomatically: 'Saves as you write',
+  deleteEntry: 'Delete entry',
+  deleteTitle: 'Delete this entry?',
+  deleteMessage: 'This can’t be undone.',
+  search: 'Search your journal',
+  emptyTitle: 'No entries yet',
+  emptyMessage: 'One sentence about today is enough to start.',
+  goToToday: 'Go to Today',
+  noMatchTitle: 'Nothing found',
+  noMatchMessage: 'Try another word, or just part of one.',
+};

@@ -1,1 +1,24 @@
-export const tags = {};
+export const tags = {
+  title: 'Tags',
+  newTag: 'New tag',
+  editTag: 'Edit tag',
+  manageTags: 'Manage tags',
+  name: 'Name',
+  kindLabel: 'Kind',
+  kind: {
+    feeling: 'Feeling',
+    context: 'Context',
+  },
+  kindHint: {
+    feeling: 'How you felt. Feelings aren’t compared with your mood.',
+    context: 'What you did, where, or with whom. Insights compare it with your mood.',
+  },
+  hidden: 'Hidden',
+  hide: 'Hide this tag',
+  hideHint: 'It stays on the days that have it',
+  error: {
+    labelRequired: 'Give the tag a name.',
+    labelTooLong: 'Use at most {{maxLength}} characters.',
+    labelDuplicate: 'You already have a tag with this name.',
+  },
+};

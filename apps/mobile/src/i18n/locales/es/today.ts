@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const today: Translation['today'] = {};
+export const today: Translation['today'] = {
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  daysAgo_one: 'Hace {{count}} día',
+  daysAgo_other: 'Hace {{count}} días',
+  previousDay: 'Día anterior',
+  nextDay: 'Día siguiente',
+  backToToday: 'Volver a hoy',
+  logYesterday: '¿Aún en pie? Registra el día de ayer',
+  questionToday: '¿Cómo estás hoy?',
+  questionPast: '¿Cómo estuviste ese día?',
+  saved: 'Guardado',
+  editCheckIn: 'Editar registro: {{summary}}',
+  removeCheckIn: 'Eliminar registro',
+  removeTitle: '¿Eliminar este registro?',
+  removeMessage: 'Los hábitos y la entrada del diario de ese día se conservan.',
+  allTags: 'Ver todas las etiquetas',
+  fewerTags: 'Ver menos',
+  habitsTitle: 'Hábitos',
+  addFirstHabit: 'Añade tu primer hábito',
+  addFirstHabitHint: 'Descubre qué acompaña a tus mejores días',
+  noHabitsDue: 'No hay hábitos previstos para este día',
+  music: 'Música para tu ánimo',
+};

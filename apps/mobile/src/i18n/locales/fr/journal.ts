@@ -1,3 +1,19 @@
 import type { Translation } from '../../translation';
 
-export const journal: Translation['journal'] = {};
+export const journal: Translation['journal'] = {
+  title: 'Journal',
+  allEntries: 'Tout le journal',
+  bodyLabel: 'Note du journal',
+  placeholder: 'Écrivez quelques lignes…',
+  saved: 'Enregistré',
+  savesAutomatically: 'Enregistrement automatique',
+  deleteEntry: 'Supprimer la note',
+  deleteTitle: 'Supprimer cette note ?',
+  deleteMessage: 'Cette action est définitive.',
+  search: 'Rechercher dans le journal',
+  emptyTitle: 'Aucune note pour l’instant',
+  emptyMessage: 'Une phrase sur votre journée suffit pour commencer.',
+  goToToday: 'Ouvrir « Aujourd’hui »',
+  noMatchTitle: 'Aucun résultat',
+  noMatchMessage: 'Essayez un autre mot, ou seulement une partie.',
+};

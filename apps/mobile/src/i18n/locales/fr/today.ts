@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const today: Translation['today'] = {};
+export const today: Translation['today'] = {
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  daysAgo_one: 'Il y a {{count}} jour',
+  daysAgo_other: 'Il y a {{count}} jours',
+  previousDay: 'Jour précédent',
+  nextDay: 'Jour suivant',
+  backToToday: 'Revenir à aujourd’hui',
+  logYesterday: 'Encore debout ? Noter la journée d’hier',
+  questionToday: 'Comment allez-vous aujourd’hui ?',
+  questionPast: 'Comment alliez-vous ce jour-là ?',
+  saved: 'Enregistré',
+  editCheckIn: 'Modifier l’humeur du jour : {{summary}}',
+  removeCheckIn: 'Supprimer l’humeur du jour',
+  removeTitle: 'Supprimer l’humeur de ce jour ?',
+  removeMessage: 'Les habitudes et le journal de ce jour sont conservés.',
+  allTags: 'Voir toutes les étiquettes',
+  fewerTags: 'Voir moins',
+  habitsTitle: 'Habitudes',
+  addFirstHabit: 'Ajouter une première habitude',
+  addFirstHabitHint: 'Voyez ce qui accompagne vos meilleurs jours',
+  noHabitsDue: 'Aucune habitude prévue ce jour-là',
+  music: 'Musique selon votre humeur',
+};

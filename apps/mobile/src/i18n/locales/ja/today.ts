@@ -1,3 +1,25 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
-export const today: TranslationWithoutSingular['today'] = {};
+export const today: TranslationWithoutSingular['today'] = {
+  today: '今日',
+  yesterday: '昨日',
+  daysAgo_other: '{{count}}日前',
+  previousDay: '前の日',
+  nextDay: '次の日',
+  backToToday: '今日に戻る',
+  logYesterday: '寝る前に昨日の分を記録',
+  questionToday: '今日の気分はどうですか？',
+  questionPast: 'この日の気分はどうでしたか？',
+  saved: '保存済み',
+  editCheckIn: '気分の記録を編集：{{summary}}',
+  removeCheckIn: '気分の記録を削除',
+  removeTitle: 'この気分の記録を削除しますか？',
+  removeMessage: 'この日の習慣と日記は残ります。',
+  allTags: 'すべてのタグを表示',
+  fewerTags: '折りたたむ',
+  habitsTitle: '習慣',
+  addFirstHabit: '最初の習慣を追加',
+  addFirstHabitHint: '気分のいい日に何をしているかが見えてきます',
+  noHabitsDue: 'この日に予定している習慣はありません',
+  music: '気分に合う音楽',
+};

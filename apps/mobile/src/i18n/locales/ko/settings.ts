@@ -1,3 +1,13 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
-export const settings: TranslationWithoutSingular['settings'] = {};
+export const settings: TranslationWithoutSingular['settings'] = {
+  appearance: '화면',
+  language: '언어',
+  deviceLanguage: '휴대폰 설정과 같게',
+  themeLabel: '테마',
+  theme: {
+    system: '시스템',
+    light: '라이트',
+    dark: '다크',
+  },
+};

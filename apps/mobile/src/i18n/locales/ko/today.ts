@@ -1,3 +1,25 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
-export const today: TranslationWithoutSingular['today'] = {};
+export const today: TranslationWithoutSingular['today'] = {
+  today: '오늘',
+  yesterday: '어제',
+  daysAgo_other: '{{count}}일 전',
+  previousDay: '이전 날',
+  nextDay: '다음 날',
+  backToToday: '오늘로 돌아가기',
+  logYesterday: '아직 안 주무세요? 어제 기록하기',
+  questionToday: '오늘 기분은 어때요?',
+  questionPast: '그날 기분은 어땠어요?',
+  saved: '저장됨',
+  editCheckIn: '기분 기록 수정: {{summary}}',
+  removeCheckIn: '기분 기록 삭제',
+  removeTitle: '이 기분 기록을 삭제할까요?',
+  removeMessage: '그날의 습관과 일기는 그대로 남아요.',
+  allTags: '모든 태그 보기',
+  fewerTags: '접기',
+  habitsTitle: '습관',
+  addFirstHabit: '첫 습관 추가하기',
+  addFirstHabitHint: '기분 좋은 날에 무엇이 함께하는지 알아봐요',
+  noHabitsDue: '이날 예정된 습관이 없어요',
+  music: '기분에 맞는 음악',
+};

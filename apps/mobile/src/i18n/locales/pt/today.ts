@@ -1,3 +1,26 @@
 import type { Translation } from '../../translation';
 
-export const today: Translation['today'] = {};
+export const today: Translation['today'] = {
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  daysAgo_one: 'Há {{count}} dia',
+  daysAgo_other: 'Há {{count}} dias',
+  previousDay: 'Dia anterior',
+  nextDay: 'Próximo dia',
+  backToToday: 'Voltar para hoje',
+  logYesterday: 'Ainda de pé? Registre o dia de ontem',
+  questionToday: 'Como você está hoje?',
+  questionPast: 'Como você estava nesse dia?',
+  saved: 'Salvo',
+  editCheckIn: 'Editar registro: {{summary}}',
+  removeCheckIn: 'Remover registro',
+  removeTitle: 'Remover este registro?',
+  removeMessage: 'Os hábitos e o diário desse dia continuam salvos.',
+  allTags: 'Ver todas as etiquetas',
+  fewerTags: 'Ver menos',
+  habitsTitle: 'Hábitos',
+  addFirstHabit: 'Adicione seu primeiro hábito',
+  addFirstHabitHint: 'Veja o que acompanha seus melhores dias',
+  noHabitsDue: 'Nenhum hábito planejado para este dia',
+  music: 'Música para o seu humor',
+};

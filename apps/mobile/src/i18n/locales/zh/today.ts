@@ -1,3 +1,25 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
-export const today: TranslationWithoutSingular['today'] = {};
+export const today: TranslationWithoutSingular['today'] = {
+  today: '今天',
+  yesterday: '昨天',
+  daysAgo_other: '{{count}} 天前',
+  previousDay: '前一天',
+  nextDay: '后一天',
+  backToToday: '回到今天',
+  logYesterday: '还没睡？记录昨天',
+  questionToday: '今天心情怎么样？',
+  questionPast: '那天心情怎么样？',
+  saved: '已保存',
+  editCheckIn: '编辑心情记录：{{summary}}',
+  removeCheckIn: '删除心情记录',
+  removeTitle: '要删除这条心情记录吗？',
+  removeMessage: '当天的习惯和日记会保留。',
+  allTags: '显示全部标签',
+  fewerTags: '收起',
+  habitsTitle: '习惯',
+  addFirstHabit: '添加第一个习惯',
+  addFirstHabitHint: '看看心情好的日子里你都做了什么',
+  noHabitsDue: '这一天没有安排习惯',
+  music: '适合心情的音乐',
+};

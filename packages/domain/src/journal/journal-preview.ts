@@ -1,0 +1,8 @@
+import { foldText } from '../text';
+
+/** Returns the first non-blank line of `body` that contains `searchText`. */
+export function getJournalPreview(body: string, searchText = ''): string {
+  const foldedSearchText = foldText(searchText);
+  const lines = body.split('\n').map((line) => line.trim());
+  return lines.find((line) => line !== '' && foldText(line).includes(foldedSearchText)) ?? '';
+}
