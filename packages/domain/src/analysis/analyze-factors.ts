@@ -1,7 +1,7 @@
 import { getWeekday, toEpochDay } from '../local-date';
 import type { DailyRecord } from './daily-record';
 import type { Series } from './drift-removal';
-import { EVIDENCE_LEVELS, type EvidenceLevel, getEvidenceLevel } from './evidence-level';
+import { compareEvidence, type EvidenceLevel, getEvidenceLevel } from './evidence-level';
 import { compareScores, type MoodComparison } from './mood-gap';
 import { buildMoodModel, estimateEffects, type MoodModel, type Observation } from './mood-model';
 
@@ -99,8 +99,5 @@ function sampleFactor(
 }
 
 function comparePatterns(a: FactorPattern, b: FactorPattern): number {
-  return (
-    EVIDENCE_LEVELS.indexOf(b.evidenceLevel) - EVIDENCE_LEVELS.indexOf(a.evidenceLevel) ||
-    Math.abs(b.moodGap) - Math.abs(a.moodGap)
-  );
+  return compareEvidence(a, b) || Math.abs(b.moodGap) - Math.abs(a.moodGap);
 }

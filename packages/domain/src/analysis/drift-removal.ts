@@ -1,5 +1,4 @@
 const WINDOW_RADIUS_DAYS = 14;
-export const DRIFT_WINDOW_DAY_COUNT = 2 * WINDOW_RADIUS_DAYS + 1;
 
 /** One value per logged day; null is unknown. */
 export type Series = (number | null)[];
@@ -23,6 +22,11 @@ export function findDriftWindows(epochDays: number[]): IndexWindow[] {
     }
     return { start, end };
   });
+}
+
+/** Returns the degrees of freedom that `removeDrift` uses: about one per 29 calendar days. */
+export function countDriftParameters(windows: IndexWindow[]): number {
+  return windows.reduce((sum, { start, end }) => sum + 1 / (end - start), 0);
 }
 
 /** Subtracts from each value the mean of the known values in its window. Unknown becomes 0. */

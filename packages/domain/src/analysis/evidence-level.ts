@@ -28,3 +28,11 @@ export function getEvidenceLevel(
   );
   return threshold?.level ?? 'early';
 }
+
+/** A sort comparator that puts stronger evidence first. */
+export function compareEvidence(
+  a: { evidenceLevel: EvidenceLevel },
+  b: { evidenceLevel: EvidenceLevel },
+): number {
+  return EVIDENCE_LEVELS.indexOf(b.evidenceLevel) - EVIDENCE_LEVELS.indexOf(a.evidenceLevel);
+}

@@ -1,4 +1,3 @@
-import type { DailyRecord } from './daily-record';
 import { roundToTenth } from './round-to-tenth';
 import { calculateMean, type ScoreSummary } from './score-summary';
 
@@ -26,20 +25,4 @@ export function compareScores(
     withoutFactor: { dayCount: withoutScores.length, meanScore: withoutMean },
     moodGap: roundToTenth(withMean - withoutMean),
   };
-}
-
-export interface MissingDayCounts {
-  withFactor: number;
-  withoutFactor: number;
-}
-
-/** Returns how many more logged days each group needs until `factorId` has a mood gap. */
-export function countMissingDays(records: DailyRecord[], factorId: string): MissingDayCounts {
-  const countMissing = (value: boolean): number => {
-    const group = records.filter(
-      ({ score, factors }) => score !== null && factors[factorId] === value,
-    );
-    return Math.max(0, MIN_GROUP_DAY_COUNT - group.length);
-  };
-  return { withFactor: countMissing(true), withoutFactor: countMissing(false) };
 }

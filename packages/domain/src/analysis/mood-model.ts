@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK, type Weekday } from '../local-date';
 import {
-  DRIFT_WINDOW_DAY_COUNT,
+  countDriftParameters,
   findDriftWindows,
   type IndexWindow,
   removeDrift,
@@ -48,7 +48,7 @@ export function buildMoodModel(observations: Observation[]): MoodModel {
     groups,
     timeColumn: centerWithinGroups(epochDays, groups),
     response: centerWithinGroups(removeDrift(scores, driftWindows), groups),
-    absorbedParameterCount: new Set(groups).size + observations.length / DRIFT_WINDOW_DAY_COUNT,
+    absorbedParameterCount: new Set(groups).size + countDriftParameters(driftWindows),
   };
 }
 
