@@ -18,7 +18,7 @@ import type { UserRecords } from '../user-data';
 import { getHabitFactorId, getTagFactorId, SLEEP_FACTOR_ID, STEPS_FACTOR_ID } from './factor';
 import type { DatedScore } from './score-summary';
 
-const ANALYSIS_DAY_COUNT = 365;
+export const ANALYSIS_DAY_COUNT = 365;
 const MAX_TAG_FACTOR_COUNT = 20;
 
 export interface DailyRecord extends DatedScore {

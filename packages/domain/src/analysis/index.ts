@@ -8,5 +8,5 @@ export * from './mood-gap';
 export * from './mood-overview';
 export type { MoodTrend } from './mood-trend';
 export * from './round-to-tenth';
-export { type DatedScore, type ScoreSummary, summarizeScores } from './score-summary';
+export { type DatedScore, roundToScore, type ScoreSummary, summarizeScores } from './score-summary';
 export * from './weekday-mood';

@@ -26,3 +26,11 @@ export function compareScores(
     moodGap: roundToTenth(withMean - withoutMean),
   };
 }
+
+/** `gap` must be rounded, so that the direction matches the displayed number. */
+export function getGapDirection(gap: number): 'higher' | 'lower' | 'none' {
+  if (gap === 0) {
+    return 'none';
+  }
+  return gap > 0 ? 'higher' : 'lower';
+}

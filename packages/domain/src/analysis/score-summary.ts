@@ -1,4 +1,6 @@
 import type { LocalDate } from '../local-date';
+import type { MoodScore } from '../mood';
+import { roundToTenth } from './round-to-tenth';
 
 /** The part that a `MoodEntry` and a `DailyRecord` share. `score` is null on an unlogged day. */
 export interface DatedScore {
@@ -25,4 +27,9 @@ export function summarizeScores(days: DatedScore[]): ScoreSummary | null {
 
 export function calculateMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** Returns the mood nearest to `meanScore` as displayed, so that equal numbers get equal colors. */
+export function roundToScore(meanScore: number): MoodScore {
+  return Math.round(roundToTenth(meanScore)) as MoodScore;
 }
