@@ -8,9 +8,14 @@ export async function processInChunks<Item>(
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_SIZE) {
     if (startIndex > 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     const chunk = items.slice(startIndex, startIndex + CHUNK_SIZE);
     processChunk(chunk, startIndex + chunk.length);
   }
+}
+
+/** Lets pending renders and touches run. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }

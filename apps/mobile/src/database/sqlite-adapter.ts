@@ -1,6 +1,7 @@
 import type { AppSchema, RawRecord } from '@nozbe/watermelondb';
 import encodeBatch from '@nozbe/watermelondb/adapters/sqlite/encodeBatch';
 import encodeQuery from '@nozbe/watermelondb/adapters/sqlite/encodeQuery';
+import type { SQLiteQuery } from '@nozbe/watermelondb/adapters/sqlite/type';
 import type {
   BatchOperation,
   CachedQueryResult,
@@ -10,10 +11,12 @@ import type {
 import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 import { Subject } from 'rxjs';
-import { processInChunks } from './process-in-chunks';
+import { processInChunks, yieldToEventLoop } from './process-in-chunks';
 import { runTransaction } from './run-transaction';
 import { SerialQueue } from './serial-queue';
 import type { SqliteConnection, SqliteValue } from './sqlite-connection';
+
+const LARGE_STATEMENT_PARAMETER_COUNT = 1000;
 
 /**
  * Runs WatermelonDB on an injected SQLite connection. WatermelonDB's own native adapter needs the
@@ -80,7 +83,7 @@ export class SqliteAdapter implements DatabaseAdapter {
     this.enqueueTask(callback, () =>
       'sqlString' in operations
         ? this.connection.executeScript(operations.sqlString)
-        : throwUnsupportedError(),
+        : this.executeStatements(operations.sqls),
     );
   }
 
@@ -116,6 +119,18 @@ export class SqliteAdapter implements DatabaseAdapter {
         parameterLists.map((parameters) => parameters.map(toSqliteValue)),
       );
     }
+  }
+
+  private executeStatements(statements: SQLiteQuery[]): Promise<void> {
+    return runTransaction(this.connection, async () => {
+      for (const [index, [sql, parameters]] of statements.entries()) {
+        this.connection.executeMany(sql, [parameters.map(toSqliteValue)]);
+        if (parameters.length >= LARGE_STATEMENT_PARAMETER_COUNT) {
+          this.batchProgress.next((index + 1) / statements.length);
+          await yieldToEventLoop();
+        }
+      }
+    });
   }
 
   private updateCachedRecordKeys(operations: BatchOperation[]): void {

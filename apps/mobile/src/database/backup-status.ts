@@ -1,0 +1,41 @@
+import { BACKUP_REMINDER_DAY_COUNT, type LocalDate } from '@mood-habit-journal/domain';
+import { Q } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+import type { Database } from './database';
+import { type DeviceValue, fetchDeviceValue, prepareSaveDeviceValue } from './device-values';
+import { deviceValueTable } from './models/device-value-table';
+import { moodEntryTable } from './models/mood-entry-table';
+import { fetchRecords, observeTables } from './read-records';
+import { writeChanges } from './write-records';
+
+export const LAST_BACKUP_DATE: DeviceValue<LocalDate | null> = {
+  key: 'lastBackupDate',
+  defaultValue: null,
+};
+
+/** The day of the last backup, restore or dismissal. The default sorts before every date. */
+export const BACKUP_REMINDER_RESET_DATE: DeviceValue<LocalDate> = {
+  key: 'backupReminderResetDate',
+  defaultValue: '',
+};
+
+export function saveBackupDate(database: Database, date: LocalDate): Promise<void> {
+  return writeChanges(database, () => [
+    prepareSaveDeviceValue(database, LAST_BACKUP_DATE, date),
+    prepareSaveDeviceValue(database, BACKUP_REMINDER_RESET_DATE, date),
+  ]);
+}
+
+export function observeIsBackupDue(database: Database): Observable<boolean> {
+  return observeTables(database, [moodEntryTable, deviceValueTable], async () => {
+    const resetDate = await fetchDeviceValue(database, BACKUP_REMINDER_RESET_DATE);
+    const thresholdEntries = await fetchRecords(
+      database,
+      moodEntryTable,
+      Q.where('date', Q.gt(resetDate)),
+      Q.skip(BACKUP_REMINDER_DAY_COUNT - 1),
+      Q.take(1),
+    );
+    return thresholdEntries.length > 0;
+  });
+}
