@@ -1,5 +1,61 @@
-import type { ReactNode } from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { observeLoggedYears } from '../../database/logged-days';
+import { useQuery } from '../../hooks/use-query';
+import { useAppNavigation } from '../../navigation/routes';
+import { useScreenTitle } from '../../navigation/use-screen-title';
+import { Button } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { EmptyState } from '../../ui/empty-state';
+import { Row } from '../../ui/layout';
+import { LoadingState } from '../../ui/loading-state';
+import { ScrollScreen } from '../../ui/screen';
+import { YearCards } from './year-cards';
 
 export function YearInReviewScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const years = useQuery(observeLoggedYears);
+  const [pickedYear, setPickedYear] = useState<number>();
+  useScreenTitle(t('yearInReview.title'));
+  if (!years) {
+    return <LoadingState />;
+  }
+  const selectedYear = pickedYear ?? years[0];
+  if (selectedYear === undefined) {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          icon={CalendarDays}
+          title={t('yearInReview.emptyTitle')}
+          message={t('yearInReview.emptyMessage')}
+        >
+          <Button
+            label={t('insights.checkIn')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Today' })}
+          />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row role="radiogroup" aria-label={t('yearInReview.year')} gap="sm">
+          {years.map((year) => (
+            <Chip
+              key={year}
+              role="radio"
+              label={String(year)}
+              isSelected={year === selectedYear}
+              onPress={() => setPickedYear(year)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+      <YearCards year={selectedYear} />
+    </ScrollScreen>
+  );
 }

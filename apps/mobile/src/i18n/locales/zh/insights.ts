@@ -1,3 +1,80 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
-export const insights: TranslationWithoutSingular['insights'] = {};
+export const insights: TranslationWithoutSingular['insights'] = {
+  checkIn: '记录今天的心情',
+  progress: {
+    title: '已记录 {{logged}}/{{total}} 天',
+    remaining_other: '再记录 {{count}} 天，就能收到第一条洞察。不连续也没关系。',
+  },
+  heatmapTitle: '最近 28 天',
+  noCheckIns: '暂无记录',
+  scoreSummary_other: '已记录 {{count}} 天，平均心情 {{average}} 分',
+  daysWith_other: '有此项 {{count}} 天',
+  daysWithout_other: '无此项 {{count}} 天',
+  factor: {
+    sleep: '睡满 7 小时',
+    steps: '走满 8,000 步',
+  },
+  evidence: {
+    early: '可能是巧合',
+    likely: '较可能的规律',
+    strong: '明显的规律',
+  },
+  evidenceMeaning: {
+    early:
+      '这是目前记录呈现的情况，还算不上可靠的规律。它可能来自巧合、星期几的不同或心情的缓慢变化。我们会继续观察。',
+    likely:
+      '这不太可能只是巧合。在至少三周的记录中，即使考虑了周末和心情的缓慢变化，它依然存在。随着记录增多，它仍可能消失。',
+    strong:
+      '这只是巧合的可能性很小。在至少六周的记录中，即使考虑了周末和心情的缓慢变化，它依然存在。',
+  },
+  patterns: {
+    title: '与心情相关的事',
+    summary: '比较有无每一项时的心情差别。',
+    empty: '暂时还无法比较。给习惯打卡、用标签记下做过的事，规律就会显示在这里。',
+    dayCounts: '{{withCount}} 天有，{{withoutCount}} 天没有',
+    nextDay: '次日 {{gap}} · {{evidence}}',
+    showAll: '显示全部',
+    showFewer: '收起',
+  },
+  unqualified: {
+    missing: '还缺：{{days}}',
+    footnote:
+      '比较需要 {{minimum}} 天完成习惯、{{minimum}} 天未完成习惯的心情记录。不必为此特意中断习惯。',
+  },
+  weekdays: {
+    title: '一周各天的心情',
+    mostStable: '你的心情在{{weekday}}最稳定。',
+    mostStableSoFar: '到目前为止，你的心情在{{weekday}}最稳定。',
+    noneStable: '暂时还看不出哪一天最稳定。',
+  },
+  trend: {
+    title: '心情走势',
+    summary: '你的 {{days}} 天平均心情起初为 {{first}} 分，最近为 {{last}} 分。',
+  },
+  detail: {
+    title: '规律',
+    unavailable: '记录天数不足',
+    sameDay: {
+      title: '当天',
+      higher: '在这些日子里，你的心情平均高 {{gap}} 分。',
+      lower: '在这些日子里，你的心情平均低 {{gap}} 分。',
+      none: '无论有没有这一项，你的心情都差不多。',
+    },
+    nextDay: {
+      title: '次日',
+      higher: '到了第二天，你的心情平均高 {{gap}} 分。',
+      lower: '到了第二天，你的心情平均低 {{gap}} 分。',
+      none: '目前没有发现与次日心情的可靠关联。',
+    },
+    footnote:
+      '基于你从{{start}}到{{end}}的心情记录（1 至 5 分），数值已四舍五入。规律只说明哪些事同时出现，不代表因果关系。',
+  },
+  day: {
+    habitDone: '{{name}}：已完成',
+    habitNotDone: '{{name}}：未完成',
+    journal: '日记',
+    noJournalEntry: '这一天没有日记。',
+    editJournalEntry: '编辑日记',
+  },
+};

@@ -1,0 +1,39 @@
+import { FIRST_INSIGHT_DAY_COUNT } from '@mood-habit-journal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { observeLatestLoggedDates } from '../../database/logged-days';
+import { useToday } from '../../hooks/app-contexts';
+import { useFocusedQuery } from '../../hooks/use-query';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+
+export function FirstWeekProgress(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const loggedDates = useFocusedQuery(observeLatestLoggedDates, FIRST_INSIGHT_DAY_COUNT);
+  if (!loggedDates || loggedDates.length === FIRST_INSIGHT_DAY_COUNT) {
+    return null;
+  }
+  const title = t('insights.progress.title', {
+    logged: loggedDates.length,
+    total: FIRST_INSIGHT_DAY_COUNT,
+  });
+  return (
+    <Card title={title}>
+      <ProgressBar label={title} progress={loggedDates.length / FIRST_INSIGHT_DAY_COUNT} />
+      <Text variant="callout" color="textSecondary">
+        {t('insights.progress.remaining', { count: FIRST_INSIGHT_DAY_COUNT - loggedDates.length })}
+      </Text>
+      {!loggedDates.includes(today) && (
+        <Button
+          label={t('insights.checkIn')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+        />
+      )}
+    </Card>
+  );
+}

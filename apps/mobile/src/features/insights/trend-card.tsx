@@ -1,0 +1,88 @@
+import { MOOD_SCORES, type MoodTrend } from '@mood-habit-journal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CartesianChart, Line } from 'victory-native';
+import { useFormatter } from '../../i18n/language-provider';
+import { formatMeanScore } from '../../i18n/score-summary-text';
+import { ChartCard } from '../../ui/chart-card';
+import { ChartLabel } from '../../ui/chart-label';
+import { Column } from '../../ui/layout';
+import { MoodFace } from '../../ui/mood-face';
+import { useTheme } from '../../ui/theme';
+import { spacing } from '../../ui/theme-tokens';
+
+const FACE_SIZE = 20;
+
+export function TrendCard({ trend }: { trend: MoodTrend }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const summary = t('insights.trend.summary', {
+    days: trend.windowDayCount,
+    first: formatMeanScore(trend.first.meanScore, formatter),
+    last: formatMeanScore(trend.last.meanScore, formatter),
+  });
+  return (
+    <ChartCard title={t('insights.trend.title')} summary={summary}>
+      <Column>
+        <TrendChart points={trend.points} />
+        <View style={styles.dateAxis}>
+          <ChartLabel>{formatter.formatDate(trend.first.date, 'medium')}</ChartLabel>
+          <ChartLabel>{formatter.formatDate(trend.last.date, 'medium')}</ChartLabel>
+        </View>
+      </Column>
+    </ChartCard>
+  );
+}
+
+function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
+  const { colors } = useTheme();
+  const means = points.flatMap(({ meanScore }) => meanScore ?? []);
+  const minScore = Math.floor(Math.min(...means));
+  const maxScore = Math.ceil(Math.max(...means));
+  const axisScores = MOOD_SCORES.filter((score) => score >= minScore && score <= maxScore);
+  return (
+    <View aria-hidden style={styles.chart}>
+      <View style={styles.scoreAxis}>
+        {axisScores.map((score) => (
+          <MoodFace key={score} score={score} size={FACE_SIZE} />
+        ))}
+      </View>
+      <Column fill>
+        <CartesianChart
+          data={points.map(({ meanScore }, index) => ({ index, meanScore }))}
+          xKey="index"
+          yKeys={['meanScore']}
+          // Half a point of margin aligns the grid lines with the `space-around` faces.
+          domain={{ y: [minScore - 0.5, maxScore + 0.5] }}
+          domainPadding={{ left: spacing.xs, right: spacing.xs }}
+          xAxis={{ lineWidth: 0, labelOffset: 0 }}
+          yAxis={[
+            { tickValues: axisScores, lineColor: colors.divider, lineWidth: 1, labelOffset: 0 },
+          ]}
+        >
+          {(chart) => (
+            <Line
+              points={chart.points.meanScore}
+              color={colors.accent}
+              curveType="monotoneX"
+              strokeWidth={2.5}
+              strokeCap="round"
+              strokeJoin="round"
+            />
+          )}
+        </CartesianChart>
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: 160, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'none' },
+  scoreAxis: { flexDirection: 'column-reverse', justifyContent: 'space-around' },
+  dateAxis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: FACE_SIZE + spacing.sm,
+  },
+});
