@@ -1,11 +1,14 @@
 import type { LocalDate } from '../local-date';
-import { type CheckIn, isDefaultTagKey } from '../mood';
+import { type CheckIn, isDefaultTagKey, type MoodScore } from '../mood';
 import type { Language } from '../settings';
 import type { PromptStats } from './insight-stats';
 
-/** The request for one day's AI prompt, and its result. */
+/** A prompt that was written for a great day does not fit a check-in corrected to a low one. */
+const MAX_SCORE_DIFFERENCE = 1;
+
+/** The result of the request for one day's AI prompt. */
 export type DailyPrompt = { date: LocalDate } & (
-  { status: 'pending' | 'failed' } | { status: 'ready'; text: string; language: Language }
+  { status: 'failed' } | { status: 'ready'; text: string; language: Language; score: MoodScore }
 );
 
 /** Omits custom tags, whose keys and names stay on the phone. */
@@ -13,13 +16,16 @@ export function buildPromptStats({ score, tags }: CheckIn): PromptStats {
   return { score, tags: tags.filter(isDefaultTagKey) };
 }
 
-/** Returns null if there is no AI prompt for `date` in `language`. */
+/** Returns null if there is no AI prompt for `checkIn` in `language`. */
 export function getAiPromptText(
   prompt: DailyPrompt | null,
-  date: LocalDate,
+  checkIn: CheckIn,
   language: Language,
 ): string | null {
-  return prompt?.status === 'ready' && prompt.date === date && prompt.language === language
-    ? prompt.text
-    : null;
+  const isApplicable =
+    prompt?.status === 'ready' &&
+    prompt.date === checkIn.date &&
+    prompt.language === language &&
+    Math.abs(prompt.score - checkIn.score) <= MAX_SCORE_DIFFERENCE;
+  return isApplicable ? prompt.text : null;
 }

@@ -1,3 +1,36 @@
 import type { Translation } from '../../translation';
 
-export const prompts: Translation['prompts'] = {};
+export const prompts: Translation['prompts'] = {
+  local: {
+    1: 'Welchen Moment von heute möchtest du in Erinnerung behalten?',
+    2: 'Was hat dich heute am meisten Kraft gekostet?',
+    3: 'Für welche Kleinigkeit bist du dankbar?',
+    4: 'An wen hast du heute gedacht, und warum?',
+    5: 'Wie fühlt sich dein Körper gerade an?',
+    6: 'Was würde den morgigen Tag etwas leichter machen?',
+    7: 'Was hat dich heute überrascht?',
+    8: 'Was möchtest du heute Abend loslassen?',
+    9: 'Wann warst du heute ganz du selbst?',
+    10: 'Was hast du heute nur für dich getan?',
+    11: 'Welches Gespräch geht dir noch nach?',
+    12: 'Worauf freust du dich?',
+    13: 'Was war heute schwer, und wie bist du damit umgegangen?',
+    14: 'Wo hast du dich heute am wohlsten gefühlt?',
+    15: 'Was würdest du einem lieben Menschen nach so einem Tag sagen?',
+    16: 'Was hast du zuletzt über dich gelernt?',
+    17: 'Was hast du heute Schönes gesehen, gehört oder geschmeckt?',
+    18: 'Wovon brauchst du diese Woche mehr?',
+    19: 'Wofür kannst du dich heute loben?',
+    20: 'Welche Überschrift hätte der heutige Tag?',
+    21: 'Welcher Gedanke kommt immer wieder?',
+    22: 'Welche freundliche Geste hast du zuletzt erlebt?',
+    23: 'Was hat dich zuletzt zum Lächeln gebracht?',
+    24: 'Wofür möchtest du dir mehr Zeit lassen?',
+    25: 'Wie hat sich deine Stimmung im Lauf des Tages verändert?',
+    26: 'Über welches Ja oder Nein bist du froh?',
+    27: 'Was bedeutet Erholung gerade für dich?',
+    28: 'Was möchtest du bald einmal ausprobieren?',
+    29: 'Was ist dir im Moment am wichtigsten?',
+    30: 'Was möchtest du deinem Ich in einem Jahr sagen?',
+  },
+};

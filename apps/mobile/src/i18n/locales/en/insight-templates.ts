@@ -1,1 +1,78 @@
-export const insightTemplates = {};
+export const insightTemplates = {
+  factor:
+    'On days {{condition}}, your mood averaged {{difference}} ({{withCount}} days with, {{withoutCount}} without).',
+  next_day:
+    'After days {{condition}}, your mood averaged {{difference}} the next day ({{withCount}} days with, {{withoutCount}} without).',
+  condition: {
+    habit: 'you completed “{{name}}”',
+    tag: 'tagged “{{name}}”',
+    sleep: 'with at least {{hours}} hours of sleep',
+    steps: 'with at least {{steps}} steps',
+  },
+  higher: '{{gap}} points higher',
+  lower: '{{gap}} points lower',
+  evidence: {
+    early: 'That could still be chance, so we’ll keep checking.',
+    likely: 'That’s probably more than chance.',
+    strong: 'That’s very unlikely to be chance.',
+  },
+  moodChange: 'Your mood averaged {{average}} that week, {{difference}} than in the weeks before.',
+  habitChange_zero:
+    '“{{name}}” had a break that week, after {{previousCount}} days the week before.',
+  habitChange_one:
+    'You completed “{{name}}” on {{count}} day that week, compared with {{previousCount}} the week before.',
+  habitChange_other:
+    'You completed “{{name}}” on {{count}} days that week, compared with {{previousCount}} the week before.',
+  stableWeekday:
+    'So far, {{weekday}} has been your steadiest day, averaging {{average}} over {{dayCount}} check-ins.',
+  bestDay: '{{weekday}} was your best day: a {{score}}, against an average of {{average}}.',
+  summary: 'Your mood averaged {{average}} out of 5 over {{dayCount}} check-ins.',
+  topScore_one: 'Your highest score was a {{score}}, on {{count}} day.',
+  topScore_other: 'Your highest score was a {{score}}, on {{count}} days.',
+  sameScore: 'It was the same every time.',
+  coaching: {
+    linked_habit: 'Your mood has averaged {{difference}} on days you completed “{{name}}”.',
+    continue_habit:
+      'You’re in a good rhythm with “{{name}}”: {{doneCount}} out of {{scheduledCount}} times in the last seven days.',
+    plan_habit:
+      'You made time for “{{name}}” {{doneCount}} out of {{scheduledCount}} times in the last seven days.',
+    start_habit: 'Today is a fresh start for “{{name}}”.',
+    gentle_habit: 'The last few days look heavy, so be gentle with yourself about “{{name}}”.',
+  },
+  tips: {
+    habit: {
+      1: 'Pick a time for it today that feels easy.',
+      2: 'Today, pair it with something you already do, like a meal.',
+      3: 'Take a moment today to remember why you chose it.',
+      4: 'Leave yourself a note about it where you’ll see it today.',
+      5: 'Plan a small treat for when you’ve checked it off today.',
+      6: 'If you need anything for it today, get that ready now.',
+      7: 'Think of one thing that could get in the way today, and a way around it.',
+      8: 'When you check it off today, pause and notice how you feel.',
+      9: 'Set an alarm for it today, so you don’t have to keep it in mind.',
+      10: 'Picture where you’ll be when you get to it today.',
+      11: 'Think of one thing that would make it more pleasant today.',
+    },
+    rest: {
+      1: 'The last few days look heavy. Give yourself ten quiet minutes today, with nothing to get done.',
+      2: 'It’s been a hard stretch. Today, send a short message to someone you feel safe with.',
+      3: 'After some low days, small things count. Have a warm drink today and take your time with it.',
+      4: 'You’ve had a lot of low days lately. A few minutes of daylight is a good enough goal for today.',
+      5: 'The week hasn’t been easy. Today, speak to yourself as you would to a good friend.',
+    },
+    reflect: {
+      1: 'Pause once today, take three slow breaths, and notice how you feel.',
+      2: 'Step outside for five minutes today, and leave your phone in your pocket.',
+      3: 'Tonight, write one sentence about a moment you’d like to keep.',
+      4: 'Say hello today to someone you haven’t heard from in a while.',
+      5: 'Choose one small thing to look forward to today.',
+    },
+    savor: {
+      1: 'You’ve had a good week. Pick one thing you enjoyed, and make room for it again today.',
+      2: 'The last few days look bright. Write down what went well, for a day when you need it.',
+      3: 'It’s been a good stretch. Today, thank someone who was part of it.',
+      4: 'Your mood has been good lately. Take a photo today of something that makes you smile.',
+      5: 'After a good week, take two minutes today to plan something nice for the next one.',
+    },
+  },
+};

@@ -1,3 +1,83 @@
 import type { Translation } from '../../translation';
 
-export const insightTemplates: Translation['insightTemplates'] = {};
+export const insightTemplates: Translation['insightTemplates'] = {
+  factor:
+    'Los días {{condition}}, tu ánimo medio fue {{difference}} ({{withCount}} días con, {{withoutCount}} sin).',
+  next_day:
+    'Tras los días {{condition}}, tu ánimo medio al día siguiente fue {{difference}} ({{withCount}} días con, {{withoutCount}} sin).',
+  condition: {
+    habit: 'en que cumpliste el hábito «{{name}}»',
+    tag: 'con la etiqueta «{{name}}»',
+    sleep: 'con al menos {{hours}} horas de sueño',
+    steps: 'con al menos {{steps}} pasos',
+  },
+  higher: '{{gap}} puntos más alto',
+  lower: '{{gap}} puntos más bajo',
+  evidence: {
+    early: 'Aún podría ser casualidad, así que seguiremos observando.',
+    likely: 'Probablemente no sea casualidad.',
+    strong: 'Es muy poco probable que sea casualidad.',
+  },
+  moodChange:
+    'Esa semana, tu ánimo medio fue de {{average}}: {{difference}} que en las semanas anteriores.',
+  habitChange_zero:
+    'El hábito «{{name}}» tuvo una pausa esa semana, tras {{previousCount}} días la semana anterior.',
+  habitChange_one:
+    'Esa semana cumpliste el hábito «{{name}}» {{count}} día, frente a {{previousCount}} la semana anterior.',
+  habitChange_other:
+    'Esa semana cumpliste el hábito «{{name}}» {{count}} días, frente a {{previousCount}} la semana anterior.',
+  stableWeekday:
+    'Hasta ahora, el {{weekday}} es tu día más estable, con una media de {{average}} en {{dayCount}} registros.',
+  bestDay: 'Tu mejor día fue el {{weekday}}: un {{score}}, frente a una media de {{average}}.',
+  summary: 'Tu ánimo medio fue de {{average}} sobre 5 en {{dayCount}} registros.',
+  topScore_one: 'Tu puntuación más alta fue un {{score}}, en {{count}} día.',
+  topScore_other: 'Tu puntuación más alta fue un {{score}}, en {{count}} días.',
+  sameScore: 'Fue igual todas las veces.',
+  coaching: {
+    linked_habit:
+      'Tu ánimo medio ha sido {{difference}} los días en que cumpliste el hábito «{{name}}».',
+    continue_habit:
+      'Llevas buen ritmo con el hábito «{{name}}»: {{doneCount}} de {{scheduledCount}} veces en los últimos siete días.',
+    plan_habit:
+      'Sacaste tiempo para el hábito «{{name}}» {{doneCount}} de {{scheduledCount}} veces en los últimos siete días.',
+    start_habit: 'Hoy es un buen día para empezar con el hábito «{{name}}».',
+    gentle_habit:
+      'Parece que han sido días difíciles, así que trátate con cariño, también con el hábito «{{name}}».',
+  },
+  tips: {
+    habit: {
+      1: 'Resérvale hoy una hora que te venga bien.',
+      2: 'Únelo hoy a algo que ya haces, como una comida.',
+      3: 'Tómate hoy un momento para recordar por qué lo elegiste.',
+      4: 'Déjate una nota donde vayas a verla hoy.',
+      5: 'Piensa en un pequeño premio para cuando lo marques hoy.',
+      6: 'Si hoy necesitas algo para cumplirlo, déjalo listo ahora.',
+      7: 'Piensa qué podría complicarlo hoy y cómo lo resolverías.',
+      8: 'Cuando lo marques hoy, haz una pausa y fíjate en cómo te sientes.',
+      9: 'Ponte hoy una alarma y no tendrás que estar pendiente.',
+      10: 'Imagina dónde estarás hoy cuando llegue el momento.',
+      11: 'Piensa en algo que hoy lo haría más agradable.',
+    },
+    rest: {
+      1: 'Parece que han sido días difíciles. Regálate hoy diez minutos de calma, sin nada que hacer.',
+      2: 'Ha sido una etapa dura. Escríbele hoy unas líneas a alguien de confianza.',
+      3: 'Tras unos días bajos, lo pequeño cuenta. Tómate hoy algo caliente, sin prisa.',
+      4: 'Has tenido varios días bajos. Unos minutos de luz natural ya son una buena meta para hoy.',
+      5: 'La semana no ha sido fácil. Háblate hoy como le hablarías a alguien a quien quieres.',
+    },
+    reflect: {
+      1: 'Haz hoy una pausa, respira despacio tres veces y fíjate en cómo te sientes.',
+      2: 'Sal hoy cinco minutos y deja el teléfono en el bolsillo.',
+      3: 'Esta noche, escribe una frase sobre un momento que quieras guardar.',
+      4: 'Saluda hoy a alguien de quien hace tiempo que no sabes.',
+      5: 'Elige algo pequeño que te haga ilusión para hoy.',
+    },
+    savor: {
+      1: 'Has tenido una buena semana. Elige algo que disfrutaste y repítelo hoy.',
+      2: 'Han sido días buenos. Anota lo que salió bien, para cuando lo necesites.',
+      3: 'Ha sido una buena etapa. Dale hoy las gracias a alguien que formó parte de ella.',
+      4: 'Últimamente tu ánimo ha sido bueno. Saca hoy una foto de algo que te haga sonreír.',
+      5: 'Tras una buena semana, dedica hoy dos minutos a planear algo agradable para la próxima.',
+    },
+  },
+};

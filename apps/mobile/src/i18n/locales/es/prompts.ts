@@ -1,3 +1,36 @@
 import type { Translation } from '../../translation';
 
-export const prompts: Translation['prompts'] = {};
+export const prompts: Translation['prompts'] = {
+  local: {
+    1: '¿Qué momento de hoy te gustaría recordar?',
+    2: '¿En qué se te fue más energía hoy?',
+    3: '¿Qué pequeña cosa agradeces?',
+    4: '¿En quién pensaste hoy y por qué?',
+    5: '¿Cómo notas el cuerpo ahora mismo?',
+    6: '¿Qué haría que mañana fuera un poco más fácil?',
+    7: '¿Qué te sorprendió hoy?',
+    8: '¿Qué te gustaría soltar esta noche?',
+    9: '¿En qué momento de hoy te sentiste más tú?',
+    10: '¿Qué hiciste hoy solo para ti?',
+    11: '¿Qué conversación reciente se te quedó grabada?',
+    12: '¿Qué esperas con ilusión?',
+    13: '¿Qué fue difícil hoy y cómo lo afrontaste?',
+    14: '¿Dónde te sentiste más a gusto hoy?',
+    15: '¿Qué le dirías a alguien querido que hubiera tenido tu día?',
+    16: '¿Qué has aprendido de ti últimamente?',
+    17: '¿Qué viste, oíste o probaste hoy que te gustó?',
+    18: '¿De qué necesitas más esta semana?',
+    19: '¿Qué mérito puedes reconocerte hoy?',
+    20: 'Si el día de hoy tuviera un título, ¿cuál sería?',
+    21: '¿Qué pensamiento vuelve una y otra vez?',
+    22: '¿Qué gesto amable tuviste o recibiste hace poco?',
+    23: '¿Qué te ha hecho sonreír últimamente?',
+    24: '¿Qué te gustaría hacer con más calma?',
+    25: '¿Cómo cambió tu ánimo a lo largo del día?',
+    26: '¿A qué te alegra haber dicho que sí o que no?',
+    27: '¿Qué significa descansar para ti ahora?',
+    28: '¿Qué te gustaría probar pronto?',
+    29: '¿Qué es lo que más te importa en este momento?',
+    30: '¿Qué le dirías a tu yo de dentro de un año?',
+  },
+};

@@ -1,3 +1,84 @@
 import type { Translation } from '../../translation';
 
-export const insightTemplates: Translation['insightTemplates'] = {};
+export const insightTemplates: Translation['insightTemplates'] = {
+  factor:
+    'Les jours {{condition}}, votre humeur était en moyenne {{difference}} ({{withCount}} jours avec, {{withoutCount}} sans).',
+  next_day:
+    'Au lendemain des jours {{condition}}, votre humeur était en moyenne {{difference}} ({{withCount}} jours avec, {{withoutCount}} sans).',
+  condition: {
+    habit: 'où vous avez suivi l’habitude « {{name}} »',
+    tag: 'portant l’étiquette « {{name}} »',
+    sleep: 'avec au moins {{hours}} heures de sommeil',
+    steps: 'avec au moins {{steps}} pas',
+  },
+  higher: 'plus haute de {{gap}}',
+  lower: 'plus basse de {{gap}}',
+  evidence: {
+    early: 'C’est peut-être encore un hasard : nous continuerons à vérifier.',
+    likely: 'Ce n’est probablement pas un hasard.',
+    strong: 'Il est très peu probable que ce soit un hasard.',
+  },
+  moodChange:
+    'Cette semaine-là, votre humeur moyenne était de {{average}}, {{difference}} par rapport aux semaines précédentes.',
+  habitChange_zero:
+    'L’habitude « {{name}} » a fait une pause cette semaine-là, après {{previousCount}} jours la semaine précédente.',
+  habitChange_one:
+    'Cette semaine-là, vous avez suivi l’habitude « {{name}} » {{count}} jour, contre {{previousCount}} la semaine précédente.',
+  habitChange_other:
+    'Cette semaine-là, vous avez suivi l’habitude « {{name}} » {{count}} jours, contre {{previousCount}} la semaine précédente.',
+  stableWeekday:
+    'Jusqu’ici, le {{weekday}} est votre jour le plus stable, avec une moyenne de {{average}} sur {{dayCount}} jours notés.',
+  bestDay:
+    'Votre meilleur jour a été le {{weekday}} : un {{score}}, pour une moyenne de {{average}}.',
+  summary: 'Sur {{dayCount}} jours notés, votre humeur moyenne était de {{average}} sur 5.',
+  topScore_one: 'Votre meilleure note, {{score}}, a été atteinte {{count}} fois.',
+  topScore_other: 'Votre meilleure note, {{score}}, est revenue {{count}} fois.',
+  sameScore: 'Elle était la même à chaque fois.',
+  coaching: {
+    linked_habit:
+      'Votre humeur a été en moyenne {{difference}} les jours où vous avez suivi l’habitude « {{name}} ».',
+    continue_habit:
+      'Vous tenez un bon rythme avec l’habitude « {{name}} » : {{doneCount}} fois sur {{scheduledCount}} ces sept derniers jours.',
+    plan_habit:
+      'Vous avez trouvé du temps pour l’habitude « {{name}} » {{doneCount}} fois sur {{scheduledCount}} ces sept derniers jours.',
+    start_habit: 'C’est un bon jour pour vous mettre à l’habitude « {{name}} ».',
+    gentle_habit:
+      'Ces derniers jours semblent lourds : abordez l’habitude « {{name}} » avec douceur.',
+  },
+  tips: {
+    habit: {
+      1: 'Réservez-lui aujourd’hui un moment qui vous arrange.',
+      2: 'Aujourd’hui, associez-la à ce que vous faites déjà, comme un repas.',
+      3: 'Prenez un instant aujourd’hui pour vous rappeler pourquoi vous l’avez choisie.',
+      4: 'Laissez-vous un petit mot là où vous le verrez aujourd’hui.',
+      5: 'Prévoyez un petit plaisir une fois qu’elle sera cochée aujourd’hui.',
+      6: 'S’il vous faut quelque chose pour aujourd’hui, préparez-le dès maintenant.',
+      7: 'Pensez à un imprévu possible aujourd’hui, et à la façon de le contourner.',
+      8: 'En la cochant aujourd’hui, prenez le temps de remarquer ce que vous ressentez.',
+      9: 'Mettez une alarme aujourd’hui, pour ne pas avoir à y penser.',
+      10: 'Imaginez où vous serez aujourd’hui, le moment venu.',
+      11: 'Cherchez ce qui la rendrait un peu plus agréable aujourd’hui.',
+    },
+    rest: {
+      1: 'Ces derniers jours semblent lourds. Accordez-vous aujourd’hui dix minutes de calme, sans rien à accomplir.',
+      2: 'La période a été dure. Aujourd’hui, envoyez un petit message à une personne de confiance.',
+      3: 'Après des jours difficiles, les petites choses comptent. Savourez aujourd’hui une boisson chaude, sans vous presser.',
+      4: 'Vous avez eu plusieurs jours difficiles. Quelques minutes à la lumière du jour, c’est déjà un bel objectif.',
+      5: 'La semaine n’a pas été facile. Aujourd’hui, parlez-vous comme à une personne qui vous est chère.',
+    },
+    reflect: {
+      1: 'Faites une pause aujourd’hui, respirez trois fois lentement et remarquez ce que vous ressentez.',
+      2: 'Sortez cinq minutes aujourd’hui, en laissant votre téléphone dans la poche.',
+      3: 'Ce soir, écrivez une phrase sur un moment que vous aimeriez garder.',
+      4: 'Faites signe aujourd’hui à quelqu’un dont vous n’avez pas de nouvelles depuis un moment.',
+      5: 'Choisissez un petit plaisir à attendre aujourd’hui.',
+    },
+    savor: {
+      1: 'Vous avez passé une bonne semaine. Refaites aujourd’hui une chose qui vous a plu.',
+      2: 'Ces derniers jours ont été bons. Notez ce qui s’est bien passé, pour le jour où vous en aurez besoin.',
+      3: 'La période a été belle. Aujourd’hui, remerciez une personne qui en a fait partie.',
+      4: 'Votre humeur est bonne ces temps-ci. Photographiez aujourd’hui quelque chose qui vous fait sourire.',
+      5: 'Après une bonne semaine, prenez deux minutes pour prévoir un bon moment dans la suivante.',
+    },
+  },
+};

@@ -1,3 +1,36 @@
 import type { Translation } from '../../translation';
 
-export const prompts: Translation['prompts'] = {};
+export const prompts: Translation['prompts'] = {
+  local: {
+    1: 'Quel moment d’aujourd’hui aimeriez-vous retenir ?',
+    2: 'Qu’est-ce qui vous a pris le plus d’énergie aujourd’hui ?',
+    3: 'Pour quelle petite chose avez-vous envie de dire merci ?',
+    4: 'À qui avez-vous pensé aujourd’hui, et pourquoi ?',
+    5: 'Comment vous sentez-vous dans votre corps, là, maintenant ?',
+    6: 'Qu’est-ce qui rendrait demain un peu plus facile ?',
+    7: 'Quelle a été la surprise de votre journée ?',
+    8: 'Qu’aimeriez-vous laisser derrière vous ce soir ?',
+    9: 'À quel moment étiez-vous le plus vous-même aujourd’hui ?',
+    10: 'Qu’avez-vous fait aujourd’hui rien que pour vous ?',
+    11: 'Quelle conversation récente vous reste en tête ?',
+    12: 'Qu’attendez-vous avec plaisir ?',
+    13: 'Qu’est-ce qui a été difficile aujourd’hui, et comment y avez-vous fait face ?',
+    14: 'Où étiez-vous le plus à l’aise aujourd’hui ?',
+    15: 'Que diriez-vous à un proche qui aurait vécu votre journée ?',
+    16: 'Qu’avez-vous appris sur vous ces derniers temps ?',
+    17: 'Qu’avez-vous aimé voir, entendre ou goûter aujourd’hui ?',
+    18: 'De quoi avez-vous davantage besoin cette semaine ?',
+    19: 'De quoi pouvez-vous vous féliciter aujourd’hui ?',
+    20: 'Si cette journée avait un titre, quel serait-il ?',
+    21: 'Quelle pensée revient sans cesse ?',
+    22: 'Quelle attention avez-vous offerte ou reçue récemment ?',
+    23: 'Qu’est-ce qui vous a fait sourire dernièrement ?',
+    24: 'Qu’aimeriez-vous faire plus lentement ?',
+    25: 'Comment votre humeur a-t-elle évolué au fil de la journée ?',
+    26: 'Quel oui ou quel non ne regrettez-vous pas ?',
+    27: 'À quoi ressemble le repos pour vous en ce moment ?',
+    28: 'Qu’aimeriez-vous essayer bientôt ?',
+    29: 'Qu’est-ce qui compte le plus pour vous en ce moment ?',
+    30: 'Que diriez-vous à la personne que vous serez dans un an ?',
+  },
+};

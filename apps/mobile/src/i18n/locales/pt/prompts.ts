@@ -1,3 +1,36 @@
 import type { Translation } from '../../translation';
 
-export const prompts: Translation['prompts'] = {};
+export const prompts: Translation['prompts'] = {
+  local: {
+    1: 'Que momento de hoje você gostaria de lembrar?',
+    2: 'O que mais consumiu sua energia hoje?',
+    3: 'Por qual pequena coisa você sente gratidão?',
+    4: 'Em quem você pensou hoje, e por quê?',
+    5: 'Como está o seu corpo agora?',
+    6: 'O que deixaria o dia de amanhã um pouco mais leve?',
+    7: 'O que surpreendeu você hoje?',
+    8: 'O que você gostaria de deixar para trás esta noite?',
+    9: 'Em que momento de hoje você se sentiu mais você?',
+    10: 'O que você fez hoje só para você?',
+    11: 'Que conversa recente ficou na sua cabeça?',
+    12: 'O que você está esperando com alegria?',
+    13: 'O que foi difícil hoje, e como você lidou com isso?',
+    14: 'Onde você se sentiu mais à vontade hoje?',
+    15: 'O que você diria a alguém querido que tivesse vivido o seu dia?',
+    16: 'O que você aprendeu sobre si ultimamente?',
+    17: 'O que você gostou de ver, ouvir ou provar hoje?',
+    18: 'Do que você precisa mais nesta semana?',
+    19: 'Pelo que você merece se elogiar hoje?',
+    20: 'Se o dia de hoje tivesse um título, qual seria?',
+    21: 'Que pensamento vive voltando?',
+    22: 'Que gentileza você fez ou recebeu recentemente?',
+    23: 'O que fez você sorrir nos últimos dias?',
+    24: 'O que você gostaria de fazer com mais calma?',
+    25: 'Como o seu humor mudou ao longo do dia?',
+    26: 'Que sim ou que não valeu a pena dizer?',
+    27: 'O que é descansar para você neste momento?',
+    28: 'O que você gostaria de experimentar em breve?',
+    29: 'O que mais importa para você agora?',
+    30: 'O que você diria para o seu eu de daqui a um ano?',
+  },
+};
