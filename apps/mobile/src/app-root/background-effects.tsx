@@ -5,7 +5,7 @@ import { InsightSync } from '../features/insight-feed/insight-sync';
 import { EntitlementSync } from '../features/paywall/entitlement-sync';
 import { ReminderSync } from '../features/reminders/reminder-sync';
 
-/** Each effect is a component that renders nothing, so its state changes re-render only itself. */
+/** Each effect is a component, so its state changes re-render only itself. */
 export function BackgroundEffects(): ReactNode {
   return (
     <>

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../ui/toast';
 
-interface Action<Args extends unknown[]> {
+export interface Action<Args extends unknown[]> {
   /** Never rejects, and does nothing while an earlier call is pending. */
   run: (...args: Args) => Promise<void>;
   isPending: boolean;

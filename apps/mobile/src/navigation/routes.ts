@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '@mood-habit-journal/domain';
+import type { DateRange, HabitInput, LocalDate } from '@mood-habit-journal/domain';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -21,7 +21,7 @@ export type StackParamList = {
   TagList: undefined;
   TagForm: { tagKey: string } | undefined;
   Music: undefined;
-  HabitForm: { habitId: string } | undefined;
+  HabitForm: { habitId?: string; initialInput?: HabitInput } | undefined;
   HabitDetail: { habitId: string };
   Challenges: undefined;
   DayDetail: { date: LocalDate };
@@ -30,7 +30,7 @@ export type StackParamList = {
   YearInReview: undefined;
   Language: undefined;
   Import: { document: PickedDocument } | undefined;
-  Restore: { document: PickedDocument } | undefined;
+  Restore: { document: PickedDocument };
   DeleteAll: undefined;
   Paywall: { feature: 'habits' | 'weekly' | 'coaching' | 'report' | 'ads' } | undefined;
 };

@@ -10,7 +10,7 @@ import { radius, spacing } from './theme-tokens';
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
-  message: string;
+  message?: string;
   /** The next step, usually a `Button`. */
   children?: ReactNode;
 }
@@ -25,9 +25,11 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <Text role="heading" variant="headline" align="center">
         {title}
       </Text>
-      <Text variant="callout" color="textSecondary" align="center">
-        {message}
-      </Text>
+      {message !== undefined && (
+        <Text variant="callout" color="textSecondary" align="center">
+          {message}
+        </Text>
+      )}
       {children}
     </Column>
   );

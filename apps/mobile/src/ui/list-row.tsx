@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -44,6 +44,7 @@ export function ListRow({
 interface ButtonRowProps extends RowLabelProps {
   onPress: () => void;
   disabled?: boolean;
+  isPending?: boolean;
   /** Defaults to a chevron. */
   trailing?: ReactNode;
 }
@@ -51,12 +52,22 @@ interface ButtonRowProps extends RowLabelProps {
 export function ButtonRow({
   onPress,
   disabled,
+  isPending,
   trailing = <Icon icon={ChevronRight} size={20} />,
   ...label
 }: ButtonRowProps): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Touchable role="button" disabled={disabled} onPress={onPress}>
-      <ListRow {...label} trailing={trailing} />
+    <Touchable
+      role="button"
+      aria-busy={isPending}
+      disabled={disabled || isPending}
+      onPress={onPress}
+    >
+      <ListRow
+        {...label}
+        trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : trailing}
+      />
     </Touchable>
   );
 }

@@ -8,6 +8,8 @@ export type Weekday = (typeof WEEKDAYS)[number];
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_DAY = 86_400_000;
 
+const LOCAL_DATE_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
 /** Builds a date from a 1-based `month`. Out-of-range values carry over, as in `Date.UTC`. */
 export function createLocalDate(year: number, month: number, day: number): LocalDate {
   return fromEpochDay(Date.UTC(year, month - 1, day) / MS_PER_DAY);
@@ -26,10 +28,12 @@ export function toLocalInstant(date: LocalDate, hour = 0, minute = 0): Date {
 
 /** Returns whether `text` is a `YYYY-MM-DD` date that exists in the calendar. */
 export function isLocalDate(text: string): boolean {
-  const epochDay = toEpochDay(text);
-  return (
-    /^\d{4}-\d{2}-\d{2}$/.test(text) && !Number.isNaN(epochDay) && fromEpochDay(epochDay) === text
-  );
+  if (!LOCAL_DATE_PATTERN.test(text)) {
+    return false;
+  }
+  const { year, month, day } = getDateParts(text);
+  // Every month has 28 days, so only a later day needs the slower calendar check.
+  return day <= 28 || createLocalDate(year, month, day) === text;
 }
 
 /** `month` is 1-based. */
