@@ -10,7 +10,7 @@ const HEADER_SEARCH_LINE_COUNT = 50;
 export type CsvRow = Partial<Record<string, string>>;
 
 /** Receives the normalized cells of one line. */
-export type HeaderPredicate = (columns: string[]) => boolean;
+type HeaderPredicate = (columns: string[]) => boolean;
 
 export interface CsvHeader {
   columns: string[];
@@ -38,6 +38,14 @@ export function findCsvHeader(text: string, isHeader: HeaderPredicate): CsvHeade
     }
   }
   return null;
+}
+
+export function requireCsvHeader(text: string, isHeader: HeaderPredicate): CsvHeader {
+  const header = findCsvHeader(text, isHeader);
+  if (!header) {
+    throw new ImportError('damagedFile', 'CSV has no header row');
+  }
+  return header;
 }
 
 export function assertColumn({ columns }: CsvHeader, columnName: string): void {

@@ -5,7 +5,8 @@ import { hasZipSignature, listZipPaths } from './zip-archive';
 export type ImportFormat = 'daylioCsv' | 'daylioBackup' | 'loopArchive' | 'pixyJson' | 'pixyCsv';
 
 export const DAYLIO_PAYLOAD_PATH = /(^|\/)backup\.daylio$/i;
-export const LOOP_HABITS_PATH = /(^|\/)Habits\.csv$/i;
+/** Case-sensitive, since the CSV export of this app has a habits.csv. */
+export const LOOP_HABITS_PATH = /(^|\/)Habits\.csv$/;
 
 /** Text formats are recognized from a prefix of this length. */
 const PREFIX_BYTE_COUNT = 65_536;

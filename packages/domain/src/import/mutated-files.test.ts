@@ -1,0 +1,85 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
+import { expect, it } from 'vitest';
+import { buildImportContext, DEFAULT_IMPORT_CHOICES } from '../../testing/import-context';
+import { isLocalDate } from '../local-date';
+import { MOOD_SCORES } from '../mood';
+import { ImportError } from './import-error';
+import { parseImportFile } from './parse-import-file';
+import { planImport } from './plan-import';
+
+const readFixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
+
+const insertions = fc.oneof(
+  fc.uint8Array({ maxLength: 2 }),
+  fc
+    .constantFrom('', '"', ',', ';', '\n', '|', '-', '/', '0', '9', '.5', 'e999', 'null', '[', '<')
+    .map((text) => Buffer.from(text)),
+);
+
+/** Returns an arbitrary of `bytes` after one to three splices. */
+function mutateBytes(bytes) {
+  const splice = fc.tuple(fc.noBias(fc.nat(bytes.length)), fc.nat(3), insertions);
+  return fc
+    .array(splice, { minLength: 1, maxLength: 3 })
+    .map((splices) =>
+      Uint8Array.from(
+        splices.reduce(
+          (result, [offset, length, insertion]) => result.toSpliced(offset, length, ...insertion),
+          [...bytes],
+        ),
+      ),
+    );
+}
+
+function mutateLoopMember(path) {
+  const members = unzipSync(readFixture('loop.zip'));
+  return mutateBytes(members[path]).map((bytes) =>
+    zipSync({ ...members, [path]: bytes }, { level: 0 }),
+  );
+}
+
+function mutateDaylioPayload() {
+  const base64 = Buffer.from(unzipSync(readFixture('backup.daylio'))['backup.daylio']).toString();
+  return mutateBytes(Buffer.from(base64, 'base64')).map((bytes) =>
+    zipSync({ 'backup.daylio': Buffer.from(Buffer.from(bytes).toString('base64')) }, { level: 0 }),
+  );
+}
+
+/** Returns the planned records with an invalid date or score. Only an `ImportError` is caught. */
+function findInvalidRecords(bytes) {
+  try {
+    const plan = planImport(parseImportFile(bytes), DEFAULT_IMPORT_CHOICES, buildImportContext());
+    return [
+      ...[...plan.moodEntries, ...plan.journalEntries, ...plan.habitLogs].filter(
+        ({ date }) => !isLocalDate(date),
+      ),
+      ...plan.moodEntries.filter(
+        ({ score, noteTime }) => !MOOD_SCORES.includes(score) || !Number.isInteger(noteTime),
+      ),
+    ];
+  } catch (error) {
+    if (error instanceof ImportError) {
+      return [];
+    }
+    throw error;
+  }
+}
+
+it.each([
+  ...['daylio.csv', 'backup.daylio', 'pixy.json', 'pixy.csv', 'loop.zip'].map((name) => [
+    name,
+    mutateBytes(readFixture(name)),
+  ]),
+  ['Daylio payload', mutateDaylioPayload()],
+  ['Habits.csv', mutateLoopMember('Habits.csv')],
+  ['Checkmarks.csv', mutateLoopMember('001 Floss/Checkmarks.csv')],
+])('gives valid records or an ImportError for a mutated %s', (_, mutatedFiles) => {
+  fc.assert(
+    fc.property(mutatedFiles, (bytes) => {
+      expect(findInvalidRecords(bytes)).toEqual([]);
+    }),
+    { seed: 5, numRuns: 300 },
+  );
+});

@@ -1,0 +1,68 @@
+import { toLocalDate, toLocalInstant } from '../local-date';
+import type { MoodTag } from '../mood';
+import { removeExistingDates, removeFutureRecords } from './diary-dates';
+import { convertActivityToHabit, listHabitSources } from './habit-source';
+import type { ImportChoices, ImportContext, ImportRecords } from './import-context';
+import type { ImportedDiary } from './imported-diary';
+import { matchActivities } from './match-activities';
+import { planHabits } from './plan-habits';
+
+/** The time of an entry whose file gives none. */
+const DEFAULT_MINUTE_OF_DAY = 12 * 60;
+
+/**
+ * Returns the records to write. All are new, with two exceptions: an existing habit whose
+ * `startDate` moves back, and a log that replaces a skipped log of an earlier import.
+ */
+export function planImport(
+  fileDiary: ImportedDiary,
+  { kindsByActivityName, weekdaysByHabitId }: ImportChoices,
+  context: ImportContext,
+): ImportRecords {
+  const { existingRecords, now } = context;
+  const today = toLocalDate(now);
+  const updatedAt = now.getTime();
+  const diary = removeFutureRecords(fileDiary, today);
+  const activities = matchActivities(diary.activities, context).map((activity) => ({
+    ...activity,
+    kind: kindsByActivityName.get(activity.name) ?? activity.defaultKind,
+  }));
+
+  const newEntries = removeExistingDates(diary.moodEntries, existingRecords.moodEntries);
+  const newNotes = removeExistingDates(diary.journalEntries, existingRecords.journalEntries);
+  const usedNames = new Set(newEntries.flatMap(({ tags }) => tags));
+  const tagKeysByName = new Map(
+    activities
+      .filter(({ kind }) => kind !== 'habit')
+      .map(({ name, id, existingTag }) => [name, existingTag?.key ?? id]),
+  );
+  const habitSources = [
+    ...listHabitSources(diary),
+    ...activities
+      .filter(({ kind }) => kind === 'habit')
+      .map((activity) => convertActivityToHabit(activity, diary.moodEntries)),
+  ];
+
+  return {
+    moodTags: activities.flatMap(({ id, name, kind, existingTag }): MoodTag[] =>
+      kind === 'habit' || existingTag || !usedNames.has(name)
+        ? []
+        : [{ key: id, labelKey: null, customLabel: name, kind, hidden: false }],
+    ),
+    moodEntries: newEntries.map(({ date, score, tags, minuteOfDay }) => ({
+      date,
+      score,
+      tags: [...new Set(tags.flatMap((name) => tagKeysByName.get(name) ?? []))],
+      noteTime: toLocalInstant(date, 0, minuteOfDay ?? DEFAULT_MINUTE_OF_DAY).getTime(),
+      updatedAt,
+    })),
+    journalEntries: newNotes.map(({ date, body }) => ({
+      date,
+      prompt: '',
+      body,
+      createdAt: toLocalInstant(date, 0, DEFAULT_MINUTE_OF_DAY).getTime(),
+      updatedAt,
+    })),
+    ...planHabits(habitSources, weekdaysByHabitId, existingRecords, today),
+  };
+}

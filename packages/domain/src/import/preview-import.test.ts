@@ -1,0 +1,93 @@
+import { describe, expect, it } from 'vitest';
+import { buildHabit, buildHabitLog, buildJournalEntry, buildMoodEntry } from '../../testing';
+import { buildImportContext } from '../../testing/import-context';
+import { buildDaylioCsv, buildLoopArchive } from '../../testing/import-files';
+import { parseImportFile } from './parse-import-file';
+import { previewImport } from './preview-import';
+
+const previewFile = (bytes, records) =>
+  previewImport(parseImportFile(bytes), buildImportContext(records));
+
+describe('the preview of a diary', () => {
+  const preview = previewFile(
+    buildDaylioCsv([
+      '2031-01-01,,good,,Wrong clock',
+      '2025-06-04,,good,calm | knitting,Third',
+      '2025-06-03,,good,knitting,Second',
+      '2025-06-02,,good,,First',
+    ]),
+    {
+      moodEntries: [buildMoodEntry({ date: '2025-06-02' })],
+      journalEntries: ['2025-06-02', '2025-06-03'].map((date) => buildJournalEntry({ date })),
+    },
+  );
+
+  it('has the range of the dates until today', () => {
+    expect(preview.range).toEqual({ start: '2025-06-02', end: '2025-06-04' });
+  });
+
+  it('counts the new records', () => {
+    expect(preview.additionCounts).toEqual({
+      moodDays: 2,
+      journalEntries: 1,
+      habits: 0,
+      doneDays: 0,
+    });
+  });
+
+  it('counts the omitted days', () => {
+    expect(preview.omissionCounts).toMatchObject({
+      existingMoodDays: 1,
+      existingJournalDays: 2,
+      futureDays: 1,
+    });
+  });
+
+  it('does not offer to change the kind of an existing tag', () => {
+    expect(preview.activities).toMatchObject([
+      { name: 'knitting', defaultKind: 'context', availableKinds: ['context', 'feeling', 'habit'] },
+      { name: 'calm', defaultKind: 'feeling', availableKinds: ['feeling', 'habit'] },
+    ]);
+  });
+});
+
+describe('the preview of Loop habits', () => {
+  // Two Tuesdays, two Saturdays and a Monday.
+  const checkmarks = ['03', '07', '09', '10', '14'].map((day) => `2025-06-${day},YES_MANUAL`);
+
+  it.each([
+    [
+      [2, 7],
+      [2, 6],
+    ],
+    [
+      [3, 7],
+      [1, 2, 6],
+    ],
+    [[1, 30], [2]],
+  ])('suggests the most used weekdays for the frequency %j', (frequency, suggestedWeekdays) => {
+    const preview = previewFile(buildLoopArchive([{ name: 'Swim', frequency, checkmarks }]));
+
+    expect(preview.weekdayQuestions).toMatchObject([
+      { habit: { name: 'Swim' }, suggestedWeekdays },
+    ]);
+  });
+
+  it.each([
+    ['daily', { name: 'Swim' }],
+    ['archived', { name: 'Swim', frequency: [2, 7], archived: true }],
+    ['already in the app', { name: 'Run', frequency: [2, 7] }],
+  ])('asks no weekdays for a habit that is %s', (_, habit) => {
+    const bytes = buildLoopArchive([{ ...habit, checkmarks }]);
+
+    expect(previewFile(bytes, { habits: [buildHabit()] }).weekdayQuestions).toEqual([]);
+  });
+
+  it('counts only the done days without a log', () => {
+    const records = { habits: [buildHabit()], habitLogs: [buildHabitLog({ date: '2025-06-14' })] };
+
+    const preview = previewFile(buildLoopArchive([{ name: 'Run', checkmarks }]), records);
+
+    expect(preview.additionCounts).toMatchObject({ habits: 0, doneDays: 4 });
+  });
+});
