@@ -80,11 +80,14 @@ export class SqliteAdapter implements DatabaseAdapter {
   }
 
   unsafeExecute(operations: UnsafeExecuteOperations, callback: ResultCallback<void>): void {
-    this.enqueueTask(callback, () =>
-      'sqlString' in operations
+    this.enqueueTask(callback, () => {
+      if ('sqls' in operations) {
+        return this.executeStatements(operations.sqls);
+      }
+      return 'sqlString' in operations
         ? this.connection.executeScript(operations.sqlString)
-        : this.executeStatements(operations.sqls),
-    );
+        : throwUnsupportedError();
+    });
   }
 
   // The app uses no Collection.find, sync, local storage or reset.
