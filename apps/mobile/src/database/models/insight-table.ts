@@ -13,7 +13,9 @@ export const insightTable = defineTable({
     { name: 'created_at', type: 'number', isIndexed: true },
     { name: 'status', type: 'string', isIndexed: true },
   ],
-  indexSql: 'create index insights_kind_period_end on insights (kind, period_end);',
+  indexSql: `
+    create index insights_kind_period_end on insights (kind, period_end);
+    create index insights_kind_created_at on insights (kind, created_at);`,
   toRow: (insight: Insight) => ({
     id: insight.id,
     kind: insight.kind,
