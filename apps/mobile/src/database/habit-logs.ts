@@ -11,6 +11,19 @@ export function fetchHabitLogs(database: Database, range: DateRange): Promise<Ha
   return fetchRecords(database, habitLogTable, whereDateInRange(range));
 }
 
+export function fetchLogsOfHabit(
+  database: Database,
+  habitId: string,
+  range: DateRange,
+): Promise<HabitLog[]> {
+  return fetchRecords(
+    database,
+    habitLogTable,
+    Q.where('habit_id', habitId),
+    whereDateInRange(range),
+  );
+}
+
 export function observeHabitLogs(database: Database, range: DateRange): Observable<HabitLog[]> {
   return observeTables(database, [habitLogTable], () => fetchHabitLogs(database, range));
 }

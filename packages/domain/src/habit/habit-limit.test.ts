@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { buildHabit } from '../../testing';
-import { canActivateHabit, getReadOnlyHabitIds, getWritableHabits } from './habit-limit';
+import {
+  canActivateHabit,
+  canSaveHabit,
+  getReadOnlyHabitIds,
+  getWritableHabits,
+} from './habit-limit';
 
 const ARCHIVED_HABIT = buildHabit({ id: 'archived', archived: true, sort: 0 });
 const buildHabits = (sorts: number[]) => sorts.map((sort) => buildHabit({ id: `h${sort}`, sort }));
@@ -44,5 +49,17 @@ describe('getReadOnlyHabitIds', () => {
     { isPaid: true, expectedIds: [] },
   ])('returns $expectedIds with isPaid=$isPaid', ({ isPaid, expectedIds }) => {
     expect([...getReadOnlyHabitIds(SEVEN_ACTIVE_HABITS, isPaid)]).toEqual(expectedIds);
+  });
+});
+
+describe('canSaveHabit over the free limit', () => {
+  it.each([
+    { title: 'adding', id: 'new', archived: false, expected: false },
+    { title: 'unarchiving', id: 'archived', archived: false, expected: false },
+    { title: 'editing the fifth habit', id: 'h5', archived: false, expected: true },
+    { title: 'editing the sixth habit', id: 'h6', archived: false, expected: false },
+    { title: 'archiving the sixth habit', id: 'h6', archived: true, expected: true },
+  ])('returns $expected for $title', ({ id, archived, expected }) => {
+    expect(canSaveHabit(SEVEN_ACTIVE_HABITS, { id, archived }, false)).toBe(expected);
   });
 });

@@ -23,3 +23,16 @@ export function getReadOnlyHabitIds(habits: Habit[], isPaid: boolean): Set<strin
   const readOnlyHabits = isPaid ? [] : getActiveHabits(habits).slice(FREE_HABIT_LIMIT);
   return new Set(readOnlyHabits.map((habit) => habit.id));
 }
+
+/** Returns whether the tier allows saving a new or edited habit. Archiving is always allowed. */
+export function canSaveHabit(
+  storedHabits: Habit[],
+  { id, archived }: Pick<Habit, 'id' | 'archived'>,
+  isPaid: boolean,
+): boolean {
+  return (
+    archived ||
+    canActivateHabit(storedHabits, isPaid) ||
+    getWritableHabits(storedHabits, isPaid).some((habit) => habit.id === id)
+  );
+}

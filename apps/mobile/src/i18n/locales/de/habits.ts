@@ -50,7 +50,6 @@ export const habits: Translation['habits'] = {
     currentStreak: 'Aktuelle Serie',
     bestStreak: 'Längste Serie',
     completionRate: 'Erfolgsquote',
-    doneDayCount: 'Erledigte Tage',
     archive: 'Archivieren',
     archiveHint: 'Pausiert die Gewohnheit. Verlauf und Serie bleiben erhalten.',
     unarchive: 'Wieder aufnehmen',

@@ -47,7 +47,6 @@ export const habits = {
     currentStreak: 'Current streak',
     bestStreak: 'Best streak',
     completionRate: 'Completion rate',
-    doneDayCount: 'Days done',
     archive: 'Archive',
     archiveHint: 'Pauses the habit. Its history and streak are kept.',
     unarchive: 'Unarchive',

@@ -49,7 +49,6 @@ export const habits: Translation['habits'] = {
     currentStreak: 'Racha actual',
     bestStreak: 'Mejor racha',
     completionRate: 'Cumplimiento',
-    doneDayCount: 'Días cumplidos',
     archive: 'Archivar',
     archiveHint: 'Pausa el hábito. Se conservan el historial y la racha.',
     unarchive: 'Desarchivar',

@@ -49,7 +49,6 @@ export const habits: Translation['habits'] = {
     currentStreak: 'Série en cours',
     bestStreak: 'Meilleure série',
     completionRate: 'Taux de réussite',
-    doneDayCount: 'Jours réussis',
     archive: 'Archiver',
     archiveHint: 'Met l’habitude en pause. L’historique et la série sont conservés.',
     unarchive: 'Désarchiver',

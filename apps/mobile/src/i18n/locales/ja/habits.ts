@@ -48,7 +48,6 @@ export const habits: TranslationWithoutSingular['habits'] = {
     currentStreak: '現在の連続記録',
     bestStreak: '最長の連続記録',
     completionRate: '達成率',
-    doneDayCount: '達成した日数',
     archive: 'アーカイブする',
     archiveHint: '習慣をお休みします。履歴と連続記録は残ります。',
     unarchive: 'アーカイブから戻す',

@@ -48,7 +48,6 @@ export const habits: TranslationWithoutSingular['habits'] = {
     currentStreak: '현재 연속 기록',
     bestStreak: '최고 연속 기록',
     completionRate: '달성률',
-    doneDayCount: '달성한 날',
     archive: '보관하기',
     archiveHint: '습관을 잠시 쉬어요. 지난 기록과 연속 기록은 그대로 남아요.',
     unarchive: '보관 해제',

@@ -49,7 +49,6 @@ export const habits: Translation['habits'] = {
     currentStreak: 'Sequência atual',
     bestStreak: 'Melhor sequência',
     completionRate: 'Taxa de conclusão',
-    doneDayCount: 'Dias concluídos',
     archive: 'Arquivar',
     archiveHint: 'Pausa o hábito. O histórico e a sequência são mantidos.',
     unarchive: 'Desarquivar',

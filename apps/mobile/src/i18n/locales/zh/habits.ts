@@ -47,7 +47,6 @@ export const habits: TranslationWithoutSingular['habits'] = {
     currentStreak: '当前连续天数',
     bestStreak: '最长连续天数',
     completionRate: '完成率',
-    doneDayCount: '完成天数',
     archive: '归档',
     archiveHint: '暂停这个习惯，历史记录和连续天数都会保留。',
     unarchive: '取消归档',

@@ -1,0 +1,87 @@
+import {
+  canActivateHabit,
+  FREE_HABIT_LIMIT,
+  getActiveHabits,
+  type Habit,
+  type HabitInput,
+} from '@mood-habit-journal/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsPaid } from '../../hooks/app-contexts';
+import { useAppNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Column, Row } from '../../ui/layout';
+import { ButtonRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme-tokens';
+import { HabitLimitNotice } from './habit-limit-notice';
+import { createBlankHabitInput, listHabitSuggestions } from './habit-presets';
+import { SuggestionButton } from './suggestion-button';
+
+const MAX_HABIT_COUNT_WITH_SUGGESTIONS = 2;
+
+interface ActiveHabitsFooterProps {
+  habits: Habit[];
+  onAdd: (initialInput?: HabitInput) => void;
+}
+
+export function ActiveHabitsFooter({ habits, onAdd }: ActiveHabitsFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isPaid = useIsPaid();
+  const activeCount = getActiveHabits(habits).length;
+  const suggestions =
+    activeCount <= MAX_HABIT_COUNT_WITH_SUGGESTIONS ? listHabitSuggestions(habits, t) : [];
+  return (
+    <Column gap="lg" style={styles.container}>
+      {activeCount === 0 && (
+        <EmptyState icon={Sprout} title={t('habits.emptyTitle')} message={t('habits.emptyMessage')}>
+          <Button icon={Plus} label={t('habits.add')} onPress={onAdd} />
+        </EmptyState>
+      )}
+      {suggestions.length > 0 && (
+        <Column gap="sm">
+          <Text role="heading" variant="headline">
+            {t('habits.suggestionsTitle')}
+          </Text>
+          <Row gap="sm" style={styles.suggestions}>
+            {suggestions.map((suggestion) => (
+              <SuggestionButton
+                key={suggestion.icon}
+                suggestion={suggestion}
+                onPress={() => onAdd({ ...createBlankHabitInput(habits.length), ...suggestion })}
+              />
+            ))}
+          </Row>
+        </Column>
+      )}
+      {!canActivateHabit(habits, isPaid) && (
+        <HabitLimitNotice isExceeded={activeCount > FREE_HABIT_LIMIT} />
+      )}
+      <Section>
+        <ButtonRow
+          icon={Trophy}
+          title={t('challenges.title')}
+          description={t('challenges.summary')}
+          onPress={() => navigation.navigate('Challenges')}
+        />
+      </Section>
+      {habits.length > activeCount && (
+        <Text role="heading" variant="headline">
+          {t('habits.archivedTitle')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: spacing.sm },
+  suggestions: { flexWrap: 'wrap' },
+});
