@@ -2,13 +2,14 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
-
 import { BLOCKED_ANDROID_PERMISSIONS } from './config/blocked-android-permissions';
 import { PERMISSION_TEXTS } from './config/permission-texts';
 import { PRIVACY_MANIFEST } from './config/privacy-manifest';
+import { withAndroidAccentColor } from './config/with-android-accent-color';
 import { withBuildEnvironmentCheck } from './config/with-build-environment-check';
 import { withoutPushEntitlement } from './config/without-push-entitlement';
 import { version } from './package.json';
+import { darkTheme, lightTheme } from './src/ui/theme-tokens';
 
 // The defaults only let the config load without warnings: a native build fails on a missing variable.
 const {
@@ -25,7 +26,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: '#5B43C4',
+  primaryColor: lightTheme.colors.accent,
   icon: './assets/icon.png',
   locales: Object.fromEntries(
     Object.entries(PERMISSION_TEXTS).map(([locale, texts]) => [locale, { ios: texts }]),
@@ -44,13 +45,16 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: '#5B43C4',
+      backgroundColor: lightTheme.colors.accent,
     },
   },
   plugins: [
     'expo-iap',
     ['expo-localization', { supportedLocales: { ios: Object.keys(PERMISSION_TEXTS) } }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#5B43C4' }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: lightTheme.colors.accent },
+    ],
     [
       'expo-local-authentication',
       { faceIDPermission: PERMISSION_TEXTS.en.NSFaceIDUsageDescription },
@@ -60,8 +64,8 @@ const config: ExpoConfig = {
       {
         image: './assets/splash-icon.png',
         imageWidth: 144,
-        backgroundColor: '#F7F5F2',
-        dark: { image: './assets/splash-icon.png', backgroundColor: '#131218' },
+        backgroundColor: lightTheme.colors.background,
+        dark: { image: './assets/splash-icon.png', backgroundColor: darkTheme.colors.background },
       },
     ],
     [
@@ -86,4 +90,4 @@ const config: ExpoConfig = {
   extra: { eas: { projectId: EAS_PROJECT_ID } },
 };
 
-export default withoutPushEntitlement(withBuildEnvironmentCheck(config));
+export default withoutPushEntitlement(withAndroidAccentColor(withBuildEnvironmentCheck(config)));

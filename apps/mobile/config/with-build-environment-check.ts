@@ -1,6 +1,5 @@
 import { type ConfigPlugin, withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 import * as v from 'valibot';
-
 import { parseVariables, publicVariablesSchema } from '../src/platform/public-environment';
 
 const adMobAppIdSchema = v.pipe(v.string(), v.regex(/^ca-app-pub-\d+~\d+$/));
