@@ -13,7 +13,6 @@ import {
   restorePurchases,
 } from 'expo-iap';
 import { Platform } from 'react-native';
-
 import type { Clock } from '../services/clock';
 import type { EntitlementStore, PurchaseOutcome } from '../services/entitlement-store';
 import { createPlayBillingAdapter } from './expo-iap-play-billing-adapter';

@@ -7,7 +7,6 @@ import {
   type PurchaseAndroid,
   type SubscriptionOffer,
 } from 'expo-iap';
-
 import type { Clock } from '../services/clock';
 import type { ProductIds, StoreAdapter } from './expo-iap-store-adapter';
 

@@ -9,7 +9,6 @@ import {
   type ProductSubscription,
   type Purchase,
 } from 'expo-iap';
-
 import type { ProductIds, StoreAdapter } from './expo-iap-store-adapter';
 
 export function createStoreKitAdapter(productIds: ProductIds): StoreAdapter {

@@ -1,7 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { BannerAd, BannerAdSize } from 'react-native-google-mobile-ads';
-
 import type { AdBannerProps } from '../services/ad-service';
 
 const MAX_BANNER_HEIGHT = 100;

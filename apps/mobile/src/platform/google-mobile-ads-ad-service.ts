@@ -5,7 +5,6 @@ import {
   MaxAdContentRating,
   MobileAds,
 } from 'react-native-google-mobile-ads';
-
 import { type AdService, INITIAL_AD_STATUS } from '../services/ad-service';
 
 export function createAdService(): AdService {

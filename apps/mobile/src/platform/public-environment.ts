@@ -1,6 +1,5 @@
 import type { PlanPeriod } from '@mood-habit-journal/domain';
 import * as v from 'valibot';
-
 import type { LegalUrls } from '../services/legal-urls';
 
 interface PublicEnvironment {

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-
 import type { AdBannerProps } from '../../src/services/ad-service';
 
 export function FakeAdBanner({ width, onLoad }: AdBannerProps): ReactElement {

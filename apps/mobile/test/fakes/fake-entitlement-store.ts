@@ -3,7 +3,6 @@ import {
   type Subscription,
   type SubscriptionPlan,
 } from '@mood-habit-journal/domain';
-
 import type { Clock } from '../../src/services/clock';
 import type { EntitlementStore, PurchaseOutcome } from '../../src/services/entitlement-store';
 
