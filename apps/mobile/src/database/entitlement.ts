@@ -3,6 +3,7 @@ import type { Observable } from 'rxjs';
 import type { Database } from './database';
 import { entitlementTable } from './models/entitlement-table';
 import { fetchRecords, observeTables } from './read-records';
+import { prepareSave, writeChanges } from './write-records';
 
 export async function fetchEntitlement(database: Database): Promise<Entitlement> {
   const [entitlement] = await fetchRecords(database, entitlementTable);
@@ -11,4 +12,14 @@ export async function fetchEntitlement(database: Database): Promise<Entitlement>
 
 export function observeEntitlement(database: Database): Observable<Entitlement> {
   return observeTables(database, [entitlementTable], () => fetchEntitlement(database));
+}
+
+export function updateEntitlement(
+  database: Database,
+  update: (current: Entitlement) => Entitlement,
+): Promise<void> {
+  return writeChanges(database, async () => {
+    const current = await fetchEntitlement(database);
+    return [prepareSave(database, entitlementTable, update(current))];
+  });
 }

@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
-
-import { applyStoreResponse, DEFAULT_ENTITLEMENT, hasPaidAccess } from './entitlement';
+import {
+  applyStoreResponse,
+  DEFAULT_ENTITLEMENT,
+  hasPaidAccess,
+  isConfirmedFreeTier,
+} from './entitlement';
 
 const expiresAt = Date.parse('2027-02-01T12:00:00Z');
 const proEntitlement = { tier: 'pro', expiresAt, productId: 'monthly', lastChecked: 1 } as const;
@@ -20,6 +24,17 @@ describe('hasPaidAccess', () => {
 
   it('is false before the first response of the store', () => {
     expect(hasPaidAccess(DEFAULT_ENTITLEMENT, new Date(0))).toBe(false);
+  });
+});
+
+describe('isConfirmedFreeTier', () => {
+  it.each([
+    ['free', 1, true],
+    ['free', 0, false],
+    ['trial', 1, false],
+    ['pro', 1, false],
+  ] as const)('for tier %s with lastChecked %d is %s', (tier, lastChecked, expected) => {
+    expect(isConfirmedFreeTier({ ...DEFAULT_ENTITLEMENT, tier, lastChecked })).toBe(expected);
   });
 });
 

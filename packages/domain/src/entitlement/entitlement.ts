@@ -32,6 +32,11 @@ export function hasPaidAccess({ tier, expiresAt }: Entitlement, now: Date): bool
   return tier !== 'free' && (expiresAt === null || now.getTime() < expiresAt + GRACE_PERIOD_MS);
 }
 
+/** Returns whether the store has reported no subscription. A reinstall or an expired cache has not. */
+export function isConfirmedFreeTier({ tier, lastChecked }: Entitlement): boolean {
+  return tier === 'free' && lastChecked !== DEFAULT_ENTITLEMENT.lastChecked;
+}
+
 /** Returns the entitlement that replaces `cached` after a response of the store at `now`. */
 export function applyStoreResponse(
   cached: Entitlement,

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { calculateSavingPercent, type PlanPeriod } from './subscription-plan';
 
 function buildPlan(period: PlanPeriod, price: number) {

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-
 import { deriveSubscription } from './subscription';
 
 describe('deriveSubscription', () => {
