@@ -46,12 +46,16 @@ export function createExpoReminderScheduler(): ReminderScheduler {
 }
 
 async function getPermission(): Promise<NotificationPermission> {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (status !== Notifications.PermissionStatus.GRANTED) {
-    // Android 13 reports 'denied' before the first request, so only `canAskAgain` tells them apart.
+  const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted) {
+    // `status` is no use here: Android 13 reports 'denied' before the first request.
     return canAskAgain ? 'requestable' : 'blocked';
   }
-  return Platform.OS === 'android' && (await isChannelBlocked()) ? 'blocked' : 'granted';
+  // Android can disable the app's notifications, or one channel, while the permission is granted.
+  const isDisabled =
+    Platform.OS === 'android' &&
+    (status === Notifications.PermissionStatus.DENIED || (await isChannelBlocked()));
+  return isDisabled ? 'blocked' : 'granted';
 }
 
 async function isChannelBlocked(): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { usePreventScreenCapture } from 'expo-screen-capture';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -8,13 +8,15 @@ import type { PrivacyScreen } from '../services/privacy-screen';
 export function createNativePrivacyScreen(): PrivacyScreen {
   return {
     Overlay,
-    async setPreviewHidden(isHidden) {
-      // iOS reports 'inactive' before it captures the preview, so there the overlay is enough.
-      if (Platform.OS === 'android') {
-        await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
-      }
-    },
+    // iOS reports 'inactive' before it captures the preview, so there the overlay is enough.
+    PreviewBlocker: Platform.OS === 'android' ? SecureWindowFlag : () => null,
   };
+}
+
+/** Sets FLAG_SECURE, which blocks screenshots too. */
+function SecureWindowFlag(): null {
+  usePreventScreenCapture();
+  return null;
 }
 
 function Overlay({ children }: PropsWithChildren): ReactElement {

@@ -4,6 +4,6 @@ import type { ComponentType, PropsWithChildren } from 'react';
 export interface PrivacyScreen {
   /** Fills the window with its children, above any native modal that is open when it mounts. */
   Overlay: ComponentType<PropsWithChildren>;
-  /** Blanks the task switcher's preview where it is captured before the app can render a cover. */
-  setPreviewHidden(isHidden: boolean): Promise<void>;
+  /** While mounted, blanks a task switcher preview that is captured before `Overlay` can render. */
+  PreviewBlocker: ComponentType;
 }

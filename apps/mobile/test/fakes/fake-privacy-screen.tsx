@@ -5,11 +5,11 @@ import type { PrivacyScreen } from '../../src/services/privacy-screen';
 
 export class FakePrivacyScreen implements PrivacyScreen {
   readonly Overlay = FakeOverlay;
-  isPreviewHidden = false;
+  readonly PreviewBlocker = FakePreviewBlocker;
+}
 
-  async setPreviewHidden(isHidden: boolean): Promise<void> {
-    this.isPreviewHidden = isHidden;
-  }
+function FakePreviewBlocker(): ReactElement {
+  return <View testID="preview-blocker" />;
 }
 
 function FakeOverlay({ children }: PropsWithChildren): ReactElement {

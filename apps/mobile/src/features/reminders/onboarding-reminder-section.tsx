@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { ReminderSection } from './reminder-section';
 
 export function OnboardingReminderSection(): ReactNode {
-  return null;
+  return <ReminderSection maxCount={1} />;
 }
