@@ -9,7 +9,8 @@ import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { createTestDatabase } from './test-database';
 import { flushUpdates } from './user-actions';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 5000 });
+afterEach(() => jest.useRealTimers());
 
 /** A Wednesday. */
 export const TODAY = '2027-01-06';
@@ -30,6 +31,8 @@ export interface RenderAppOptions {
 /** Renders the whole app on real SQLite with fake services, and waits until it has loaded. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { localTime = `${TODAY}T12:00`, isPaid = false } = options;
+  // Seeding many records needs real timers, also when a test renders a second time.
+  jest.useRealTimers();
   const { database, connection } = await createTestDatabase(options.records, options.databasePath);
   await updateSettings(database, { onboardingDone: true, ...options.settings });
   if (isPaid) {
@@ -42,6 +45,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const services = createFakeServices(localTime, isPaid);
   options.configureServices?.(services);
 
+  // Timers fire only inside act(): in `advanceTime`, `waitFor` and the `findBy` queries.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   render(<App services={{ ...services, openDatabase: async () => database }} />);
   await flushUpdates();
   return { ...services, database, connection };

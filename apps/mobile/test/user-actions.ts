@@ -11,6 +11,10 @@ export async function flushUpdates(action?: () => unknown): Promise<void> {
   });
 }
 
+export function advanceTime(durationMs: number): Promise<void> {
+  return flushUpdates(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 export async function pressControl(role: Role, name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await flushUpdates(() => void fireEvent.press(control));
