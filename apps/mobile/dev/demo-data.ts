@@ -35,6 +35,7 @@ export async function seedDemoDatabase(database: Database, now: Date): Promise<v
 /** Returns a source whose steps and sleep depend only on the date, so a reload repeats them. */
 export function createDemoHealthSource(now: Date): FakeHealthSource {
   const healthSource = new FakeHealthSource();
+  healthSource.isAccessRequested = true;
   for (const date of listDates(getTrailingRange(toLocalDate(now), DEMO_DAY_COUNT))) {
     const epochDay = toEpochDay(date);
     healthSource.addDay({

@@ -14,6 +14,7 @@ import type { DevHost } from '../dev-services';
 import { createBrowserDocumentService } from './browser-document-service';
 import { openBrowserSqliteConnection } from './browser-sqlite-connection';
 import { BrowserTimePicker } from './browser-time-picker';
+import './preview.css';
 
 export async function loadBrowserHost(): Promise<DevHost> {
   await LoadSkiaWeb({ locateFile: (fileName) => `/wasm/${fileName}` });

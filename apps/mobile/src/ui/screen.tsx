@@ -23,13 +23,15 @@ export function useBottomPadding(): { paddingBottom: number } {
   return { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
 }
 
-interface ScrollScreenProps {
-  children: ReactNode;
+interface FooterProps {
   /** The main action. It stays visible below the content and above the keyboard. */
   footer?: ReactNode;
 }
 
-export function ScrollScreen({ children, footer }: ScrollScreenProps): ReactNode {
+export function ScrollScreen({
+  children,
+  footer,
+}: FooterProps & { children: ReactNode }): ReactNode {
   const bottomPadding = useBottomPadding();
   return (
     <KeyboardSafeView>
@@ -39,24 +41,33 @@ export function ScrollScreen({ children, footer }: ScrollScreenProps): ReactNode
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      <Footer footer={footer} />
     </KeyboardSafeView>
   );
 }
 
 /** A virtualized list with the same margins as `ScrollScreen`. */
-export function ListScreen<Item>(props: FlatListProps<Item>): ReactNode {
+export function ListScreen<Item>({
+  footer,
+  ...listProps
+}: FooterProps & FlatListProps<Item>): ReactNode {
   const bottomPadding = useBottomPadding();
   return (
     <KeyboardSafeView>
       <FlatList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={[styles.listContent, bottomPadding]}
-        {...props}
+        contentContainerStyle={[styles.listContent, !footer && bottomPadding]}
+        {...listProps}
       />
+      <Footer footer={footer} />
     </KeyboardSafeView>
   );
+}
+
+function Footer({ footer }: FooterProps): ReactNode {
+  const bottomPadding = useBottomPadding();
+  return footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null;
 }
 
 const styles = StyleSheet.create({

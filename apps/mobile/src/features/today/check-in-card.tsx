@@ -9,8 +9,8 @@ import { useQuery } from '../../hooks/use-query';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { LoadingState } from '../../ui/loading-state';
+import { MoodPicker } from '../../ui/mood-picker';
 import { CheckInSummary } from './check-in-summary';
-import { MoodPicker } from './mood-picker';
 import { TagPicker } from './tag-picker';
 import type { CheckInDraftState } from './use-check-in-draft';
 

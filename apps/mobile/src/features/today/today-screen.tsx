@@ -1,9 +1,9 @@
 import type { LocalDate } from '@mood-habit-journal/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Music from 'lucide-react-native/icons/music';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/app-contexts';
+import { useServices, useToday } from '../../hooks/app-contexts';
 import { useAppNavigation } from '../../navigation/routes';
 import { Column } from '../../ui/layout';
 import { ButtonRow } from '../../ui/list-row';
@@ -17,6 +17,7 @@ import { useCheckInDraft } from './use-check-in-draft';
 
 export function TodayScreen({ footer }: { footer: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const { reminderScheduler } = useServices();
   const navigation = useAppNavigation();
   const today = useToday();
   const draftState = useCheckInDraft();
@@ -31,6 +32,10 @@ export function TodayScreen({ footer }: { footer: ReactNode }): ReactNode {
       setSelection({ date: nextDate, selectedOn: today });
     }
   }
+
+  // A tap on a reminder opens today, even if an earlier day was selected.
+  const handleReminderTap = useEffectEvent(() => void selectDate(today));
+  useEffect(() => reminderScheduler.subscribe(() => handleReminderTap()), [reminderScheduler]);
 
   return (
     <ScrollScreen>

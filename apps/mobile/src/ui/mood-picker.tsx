@@ -2,13 +2,13 @@ import { MOOD_SCORES, type MoodScore } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useServices } from '../../hooks/app-contexts';
-import { Column } from '../../ui/layout';
-import { MoodFace } from '../../ui/mood-face';
-import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { radius } from '../../ui/theme-tokens';
-import { Touchable } from '../../ui/touchable';
+import { useServices } from '../hooks/app-contexts';
+import { Column } from './layout';
+import { MoodFace } from './mood-face';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { radius } from './theme-tokens';
+import { Touchable } from './touchable';
 
 const NARROW_WINDOW_WIDTH = 370;
 
