@@ -70,7 +70,7 @@ export function StackNavigator(): ReactNode {
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}
-            options={{ ...headerlessOptions, presentation: 'fullScreenModal' }}
+            options={{ presentation: 'fullScreenModal' }}
           />
         </Stack.Group>
       ) : (

@@ -37,6 +37,8 @@ export function TabNavigator(): ReactNode {
         title: t(`app.tabs.${route.name}`),
         // The default label on iOS appends untranslated English text.
         tabBarAccessibilityLabel: t(`app.tabs.${route.name}`),
+        // The default line height of CJK fonts overflows the bar.
+        tabBarLabelStyle: { lineHeight: 12 },
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarIcon: ({ focused }) => (
           <Icon

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from './theme';
 import { spacing } from './theme-tokens';
 
 /** Fills the screen below the navigation bar, and shrinks to stay above the keyboard. */
@@ -67,12 +68,20 @@ export function ListScreen<Item>({
 
 function Footer({ footer }: FooterProps): ReactNode {
   const bottomPadding = useBottomPadding();
-  return footer ? <View style={[styles.footer, bottomPadding]}>{footer}</View> : null;
+  const { colors } = useTheme();
+  return footer ? (
+    <View style={[styles.footer, { borderColor: colors.divider }, bottomPadding]}>{footer}</View>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { padding: spacing.lg, gap: spacing.lg },
   listContent: { padding: spacing.lg, gap: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });
