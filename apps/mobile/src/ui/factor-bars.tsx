@@ -2,12 +2,13 @@ import type { FactorSummary } from '@mood-habit-journal/domain';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CartesianChart, HorizontalBar } from 'victory-native';
+import { HIDDEN_AXIS } from './chart-axis';
 import { BAR_THICKNESS, FactorRow } from './factor-row';
 import { Column } from './layout';
 import { useTheme } from './theme';
 import { spacing } from './theme-tokens';
 
-// A canvas per row is slow to mount, and one canvas for 40 rows exceeds the GPU's texture size.
+// A canvas per row is slow to mount, and one canvas for 40 rows can exceed the texture size limit.
 const ROWS_PER_CANVAS = 8;
 const ROW_GAP = 'lg';
 const MIN_AXIS_LIMIT = 1;
@@ -73,8 +74,8 @@ function FactorBarGroup({
           xKey="factorId"
           yKeys={['moodGap']}
           domain={{ x: [-axisLimit, axisLimit] }}
-          xAxis={{ lineWidth: 0, labelOffset: 0 }}
-          yAxis={[{ lineWidth: 0, labelOffset: 0 }]}
+          xAxis={HIDDEN_AXIS}
+          yAxis={[HIDDEN_AXIS]}
         >
           {({ points, chartBounds }) =>
             points.moodGap.map((point, index) => {

@@ -1,16 +1,18 @@
-import { roundToScore, type ScoreSummary } from '@mood-habit-journal/domain';
+import { MOOD_SCORES, type ScoreSummary } from '@mood-habit-journal/domain';
+import { interpolateColors } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { useFormatter } from '../i18n/language-provider';
 import { formatMeanScore, formatScoreSummary } from '../i18n/score-summary-text';
+import { HIDDEN_AXIS } from './chart-axis';
 import { ChartLabel } from './chart-label';
 import { Column } from './layout';
 import { useTheme } from './theme';
 import { radius } from './theme-tokens';
 
-const SCORE_DOMAIN: [number, number] = [0, 5];
+const MAX_SCORE = Math.max(...MOOD_SCORES);
 const BAR_WIDTH_RATIO = 0.64;
 const ROUNDED_TOP = { topLeft: radius.sm, topRight: radius.sm };
 
@@ -21,36 +23,12 @@ interface MoodColumn {
   summary: ScoreSummary | null;
 }
 
-/** The mean score of each period, as a column in the color of the nearest mood. */
+/** The mean score of each period, as a column in the matching color of the mood scale. */
 export function MoodColumnChart({ columns }: { columns: MoodColumn[] }): ReactNode {
-  const { moodColors } = useTheme();
   return (
     <Column gap="xs">
       <View aria-hidden style={styles.chart}>
-        <CartesianChart
-          data={columns.map(({ summary }, index) => ({ index, meanScore: summary?.meanScore }))}
-          xKey="index"
-          yKeys={['meanScore']}
-          domain={{ x: [-0.5, columns.length - 0.5], y: SCORE_DOMAIN }}
-          xAxis={{ lineWidth: 0, labelOffset: 0 }}
-          yAxis={[{ lineWidth: 0, labelOffset: 0 }]}
-        >
-          {({ points, chartBounds, canvasSize }) =>
-            points.meanScore.map(
-              (point) =>
-                typeof point.yValue === 'number' && (
-                  <Bar
-                    key={point.xValue}
-                    points={[point]}
-                    chartBounds={chartBounds}
-                    barWidth={(canvasSize.width / columns.length) * BAR_WIDTH_RATIO}
-                    color={moodColors[roundToScore(point.yValue)].fill}
-                    roundedCorners={ROUNDED_TOP}
-                  />
-                ),
-            )
-          }
-        </CartesianChart>
+        <ColumnBars meanScores={columns.map(({ summary }) => summary?.meanScore ?? null)} />
       </View>
       <View style={styles.labels}>
         {columns.map((column) => (
@@ -58,6 +36,39 @@ export function MoodColumnChart({ columns }: { columns: MoodColumn[] }): ReactNo
         ))}
       </View>
     </Column>
+  );
+}
+
+function ColumnBars({ meanScores }: { meanScores: (number | null)[] }): ReactNode {
+  const { colors, moodColors } = useTheme();
+  const scaleColors = MOOD_SCORES.map((score) => moodColors[score].fill);
+  return (
+    <CartesianChart
+      data={meanScores.map((meanScore, index) => ({ index, meanScore, track: MAX_SCORE }))}
+      xKey="index"
+      yKeys={['meanScore', 'track']}
+      domain={{ x: [-0.5, meanScores.length - 0.5], y: [0, MAX_SCORE] }}
+      xAxis={HIDDEN_AXIS}
+      yAxis={[HIDDEN_AXIS]}
+    >
+      {({ points, chartBounds, canvasSize }) => {
+        const barWidth = (canvasSize.width / meanScores.length) * BAR_WIDTH_RATIO;
+        const shape = { chartBounds, barWidth, roundedCorners: ROUNDED_TOP };
+        return (
+          <>
+            <Bar {...shape} points={points.track} color={colors.surfaceMuted} />
+            {points.meanScore.map((point) => (
+              <Bar
+                key={point.xValue}
+                {...shape}
+                points={[point]}
+                color={interpolateColors(point.yValue ?? 0, [...MOOD_SCORES], scaleColors)}
+              />
+            ))}
+          </>
+        );
+      }}
+    </CartesianChart>
   );
 }
 

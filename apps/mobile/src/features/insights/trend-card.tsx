@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CartesianChart, Line } from 'victory-native';
 import { useFormatter } from '../../i18n/language-provider';
 import { formatMeanScore } from '../../i18n/score-summary-text';
+import { HIDDEN_AXIS } from '../../ui/chart-axis';
 import { ChartCard } from '../../ui/chart-card';
 import { ChartLabel } from '../../ui/chart-label';
 import { Column } from '../../ui/layout';
@@ -13,6 +14,8 @@ import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/theme-tokens';
 
 const FACE_SIZE = 20;
+/** In score points. Keeps the stroke inside the canvas. */
+const LINE_MARGIN = 0.1;
 
 export function TrendCard({ trend }: { trend: MoodTrend }): ReactNode {
   const { t } = useTranslation();
@@ -38,8 +41,8 @@ export function TrendCard({ trend }: { trend: MoodTrend }): ReactNode {
 function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
   const { colors } = useTheme();
   const means = points.flatMap(({ meanScore }) => meanScore ?? []);
-  const minScore = Math.floor(Math.min(...means));
-  const maxScore = Math.ceil(Math.max(...means));
+  const minScore = Math.round(Math.min(...means) - LINE_MARGIN);
+  const maxScore = Math.round(Math.max(...means) + LINE_MARGIN);
   const axisScores = MOOD_SCORES.filter((score) => score >= minScore && score <= maxScore);
   return (
     <View aria-hidden style={styles.chart}>
@@ -56,7 +59,7 @@ function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
           // Half a point of margin aligns the grid lines with the `space-around` faces.
           domain={{ y: [minScore - 0.5, maxScore + 0.5] }}
           domainPadding={{ left: spacing.xs, right: spacing.xs }}
-          xAxis={{ lineWidth: 0, labelOffset: 0 }}
+          xAxis={HIDDEN_AXIS}
           yAxis={[
             { tickValues: axisScores, lineColor: colors.divider, lineWidth: 1, labelOffset: 0 },
           ]}

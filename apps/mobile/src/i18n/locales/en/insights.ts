@@ -54,7 +54,7 @@ export const insights = {
   },
   trend: {
     title: 'Mood over time',
-    summary: 'Your {{days}}-day average began at {{first}}. The latest is {{last}}.',
+    summary: 'Your {{days}}-day average was {{first}} at the start and {{last}} most recently.',
   },
   detail: {
     title: 'Pattern',
