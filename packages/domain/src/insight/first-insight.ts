@@ -6,6 +6,9 @@ import { createInsightDraft, type InsightDraft } from './statement';
 
 export const FIRST_INSIGHT_DAY_COUNT = 7;
 
+/** Six earlier days and the eight editable ones. Only an import or a restore adds more in a day. */
+export const MAX_MANUAL_FIRST_INSIGHT_DAY_COUNT = 14;
+
 /** The first insight follows its statistic until the day of its creation ends. */
 export function isFirstInsightFixed(insight: Insight, today: LocalDate): boolean {
   return toLocalDate(new Date(insight.createdAt)) !== today;

@@ -2,7 +2,7 @@ import type { LocalDate } from '../local-date';
 import type { Language } from '../settings';
 import { getCoachingDate } from './coaching';
 import type { Insight } from './insight';
-import type { InsightRequest } from './insight-contract';
+import { type InsightRequest, NAME_PLACEHOLDER } from './insight-contract';
 import type { Statement } from './statement';
 
 export interface RequestPolicy {
@@ -28,4 +28,10 @@ export function buildInsightRequest(
   return 'action' in stats
     ? { kind: 'coaching', language, stats }
     : { kind: kind === 'first' ? kind : 'weekly', language, stats };
+}
+
+/** Returns whether `text` contains `NAME_PLACEHOLDER` exactly if `request` does. */
+export function hasExpectedPlaceholder({ stats }: InsightRequest, text: string): boolean {
+  const hasName = 'habit' in stats;
+  return text.includes(NAME_PLACEHOLDER) === hasName;
 }

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
+import { InsightCard } from './insight-card';
+import { useLatestInsight } from './use-latest-insight';
 
 export function LatestInsight(): ReactNode {
-  return null;
+  const insight = useLatestInsight();
+  return insight && <InsightCard insight={insight} isHighlighted />;
 }

@@ -1,0 +1,55 @@
+import {
+  canRequestText,
+  getCoachingDate,
+  getDateParts,
+  type Insight,
+  type LocalDate,
+} from '@mood-habit-journal/domain';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useIsPaid, useSettings, useToday } from '../../hooks/app-contexts';
+import type { Locale } from '../../i18n/insight-template';
+import { getInsightText } from '../../i18n/insight-text';
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { InsightCardHeader } from './insight-card-header';
+import { RetryRow } from './retry-row';
+import { useLocale } from './use-locale';
+
+interface InsightCardProps {
+  insight: Insight;
+  isHighlighted?: boolean;
+}
+
+export function InsightCard({ insight, isHighlighted }: InsightCardProps): ReactNode {
+  const locale = useLocale();
+  const { colors } = useTheme();
+  const { aiEnabled } = useSettings();
+  const isPaid = useIsPaid();
+  const today = useToday();
+  const status = canRequestText(insight, { aiEnabled, isPaid, today }) ? insight.status : 'ready';
+  return (
+    <Card background={isHighlighted ? 'accentMuted' : 'surface'}>
+      <InsightCardHeader
+        kind={insight.kind}
+        caption={formatPeriod(insight, today, locale)}
+        trailing={status === 'pending' && <ActivityIndicator aria-hidden color={colors.accent} />}
+      />
+      <Text>{getInsightText(insight, locale)}</Text>
+      {status === 'failed' && <RetryRow insight={insight} />}
+    </Card>
+  );
+}
+
+function formatPeriod(insight: Insight, today: LocalDate, { t, formatter }: Locale): string {
+  if (insight.kind === 'coaching') {
+    return formatter.formatDate(getCoachingDate(insight), 'full');
+  }
+  const isCurrentYear = getDateParts(insight.periodStart).year === getDateParts(today).year;
+  const style = isCurrentYear ? 'monthAndDay' : 'medium';
+  return t('insightFeed.period', {
+    start: formatter.formatDate(insight.periodStart, style),
+    end: formatter.formatDate(insight.periodEnd, style),
+  });
+}

@@ -1,0 +1,38 @@
+import type { Insight } from '@mood-habit-journal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { updateQueuedInsight } from '../../database/insights';
+import { useDatabase, useServices } from '../../hooks/app-contexts';
+import { useAction } from '../../hooks/use-action';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useShowToast } from '../../ui/toast';
+
+export function RetryRow({ insight }: { insight: Insight }): ReactNode {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const { networkMonitor } = useServices();
+  const showToast = useShowToast();
+  const retryRequest = useAction(async () => {
+    if (await networkMonitor.isOnline()) {
+      await updateQueuedInsight(database, insight, { status: 'pending' });
+    } else {
+      showToast(t('insightFeed.offline'));
+    }
+  });
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Text variant="caption" color="textSecondary" style={styles.message}>
+        {t('insightFeed.failed')}
+      </Text>
+      <Button variant="plain" label={t('insightFeed.retry')} onPress={retryRequest.run} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  message: { flexGrow: 1, flexBasis: 140 },
+});

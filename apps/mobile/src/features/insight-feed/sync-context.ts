@@ -1,0 +1,11 @@
+import type { Database } from '../../database/database';
+import type { Locale } from '../../i18n/insight-template';
+import type { Services } from '../../services/services';
+
+/** What the background tasks read from the React tree. */
+export interface SyncContext {
+  database: Database;
+  services: Services;
+  locale: Locale;
+  isPaid: boolean;
+}
