@@ -1,5 +1,71 @@
-import type { ReactNode } from 'react';
+import { DELETE_CONFIRMATION_WORD, isDeleteConfirmation } from '@mood-habit-journal/domain';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteAllData } from '../../database/user-data';
+import { useDatabase, useIsPaid, useServices } from '../../hooks/app-contexts';
+import { useAction } from '../../hooks/use-action';
+import { useScreenTitle } from '../../navigation/use-screen-title';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { ScrollScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { useShowToast } from '../../ui/toast';
+import { useShareUserData } from './use-share-user-data';
 
 export function DeleteAllScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const { documentService } = useServices();
+  const isPaid = useIsPaid();
+  const showToast = useShowToast();
+  const [confirmationText, setConfirmationText] = useState('');
+  const backup = useShareUserData('backup');
+  useScreenTitle(t('dataTransfer.deleteAll.title'));
+
+  const deletion = useAction(async () => {
+    await Promise.all([documentService.deleteCachedFiles(), deleteAllData(database)]);
+    showToast(t('dataTransfer.deleteAll.done'));
+  }, t('dataTransfer.deleteAll.failed'));
+
+  const footer = (
+    <>
+      <TextField
+        label={t('dataTransfer.deleteAll.fieldLabel', { word: DELETE_CONFIRMATION_WORD })}
+        value={confirmationText}
+        onChangeText={setConfirmationText}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Button
+        variant="destructive"
+        label={t('dataTransfer.deleteAll.action')}
+        disabled={!isDeleteConfirmation(confirmationText) || backup.isPending}
+        isPending={deletion.isPending}
+        onPress={deletion.run}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen footer={footer}>
+      <Card title={t('dataTransfer.deleteAll.warning')}>
+        <Text variant="callout" color="textSecondary">
+          {t('dataTransfer.deleteAll.consequence')}
+        </Text>
+        {isPaid && (
+          <Text variant="callout" color="textSecondary">
+            {t('dataTransfer.deleteAll.subscription')}
+          </Text>
+        )}
+        <Button
+          variant="secondary"
+          label={t('dataTransfer.deleteAll.backUpFirst')}
+          disabled={deletion.isPending}
+          isPending={backup.isPending}
+          onPress={backup.run}
+        />
+      </Card>
+    </ScrollScreen>
+  );
 }

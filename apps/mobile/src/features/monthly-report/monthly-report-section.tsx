@@ -1,5 +1,53 @@
+import {
+  buildMonthlyReport,
+  getReportInputRange,
+  getReportMonth,
+} from '@mood-habit-journal/domain';
+import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fetchMonthlyReportInput } from '../../database/monthly-report-input';
+import { useDatabase, useIsPaid, useServices, useToday } from '../../hooks/app-contexts';
+import { useAction } from '../../hooks/use-action';
+import { useFormatter, useLanguage } from '../../i18n/language-provider';
+import { useAppNavigation } from '../../navigation/routes';
+import { ButtonRow } from '../../ui/list-row';
+import { ProBadge } from '../../ui/pro-badge';
+import { Section } from '../../ui/section';
+import { renderReportHtml } from './report-html';
 
 export function MonthlyReportSection(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatter = useFormatter();
+  const navigation = useAppNavigation();
+  const database = useDatabase();
+  const { documentService, systemUiTracker } = useServices();
+  const today = useToday();
+  const isPaid = useIsPaid();
+  const monthStart = getReportMonth(today).start;
+
+  const shareReport = useAction(async () => {
+    const input = await fetchMonthlyReportInput(database, getReportInputRange(today));
+    const html = renderReportHtml(buildMonthlyReport(input, today), { language, t, formatter });
+    const name = `mood-journal-report-${monthStart.slice(0, 'YYYY-MM'.length)}.pdf`;
+    await systemUiTracker.track(() => documentService.sharePdf({ name, html }));
+  }, t('dataTransfer.fileFailed'));
+
+  return (
+    <Section>
+      <ButtonRow
+        icon={FileText}
+        title={t('monthlyReport.title')}
+        description={t('monthlyReport.rowDescription', {
+          month: formatter.formatDate(monthStart, 'monthAndYear'),
+        })}
+        trailing={isPaid ? undefined : <ProBadge />}
+        isPending={shareReport.isPending}
+        onPress={
+          isPaid ? shareReport.run : () => navigation.navigate('Paywall', { feature: 'report' })
+        }
+      />
+    </Section>
+  );
 }

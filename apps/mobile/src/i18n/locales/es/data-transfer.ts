@@ -1,3 +1,103 @@
 import type { Translation } from '../../translation';
 
-export const dataTransfer: Translation['dataTransfer'] = {};
+export const dataTransfer: Translation['dataTransfer'] = {
+  sectionTitle: 'Tus datos',
+  footnote:
+    'Las copias y exportaciones contienen todo tu diario y no están cifradas. Guárdalas en un lugar privado.',
+  onboardingTitle: '¿Ya llevas un diario?',
+  import: 'Importar desde otra app',
+  importDescription: 'Daylio, Loop o Pixy',
+  exportCsv: 'Exportar como CSV',
+  exportCsvDescription: 'Para hojas de cálculo',
+  exportJson: 'Exportar como JSON',
+  fileFailed:
+    'No se pudo crear el archivo. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+  backup: {
+    create: 'Crear copia de seguridad',
+    lastCreated: 'Último archivo creado el {{date}}',
+    neverCreated: 'Aún no has creado ninguna en este teléfono',
+  },
+  reminder: {
+    title: '¿Hacemos una copia de seguridad?',
+    message:
+      'Llevas un mes o más de registros sin copia. Con una, tu diario estará a salvo aunque pierdas el teléfono.',
+    dismiss: 'Ahora no',
+  },
+  restore: {
+    title: 'Restaurar',
+    row: 'Restaurar una copia',
+    replace: {
+      question: '¿Reemplazar todos los datos?',
+      consequence:
+        'La copia reemplaza tu diario en este teléfono. Puedes deshacerlo hasta tu próximo cambio.',
+      action: 'Reemplazar todos los datos',
+    },
+    fresh: {
+      question: '¿Restaurar esta copia?',
+      consequence: 'Aún no hay registros en este teléfono, así que no se pierde nada.',
+      action: 'Restaurar copia',
+    },
+    progress: 'Restaurando…',
+    done: 'Tu copia se ha restaurado',
+    writeFailed:
+      'No funcionó y no se cambió nada. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+    rejectedTitle: 'No se puede restaurar este archivo',
+    otherAppTitle: 'Este archivo es de otra app',
+    nothingChanged: 'No se cambió nada.',
+    chooseAnother: 'Elegir otro archivo',
+    importInstead: 'Importar este archivo',
+  },
+  summary: {
+    inFile: 'En la copia',
+    toReplace: 'En este teléfono, se reemplazará',
+    onPhone: 'Ahora en este teléfono',
+    dateRange: '{{start}} – {{end}}',
+    moodEntryCount: 'Registros de ánimo',
+    journalEntryCount: 'Entradas del diario',
+    habitCount: 'Hábitos',
+    doneLogCount: 'Veces que cumpliste un hábito',
+  },
+  undo: {
+    action: 'Deshacer la restauración',
+    availability: 'Disponible hasta tu próximo cambio',
+    hint: 'Hasta tu próximo cambio, puedes deshacerlo aquí o en Ajustes.',
+    question: '¿Deshacer la restauración?',
+    consequence: 'Tu diario volverá a estar como antes de la restauración.',
+    done: 'Tus datos anteriores están de vuelta.',
+  },
+  failure: {
+    unreadable: 'No se pudo leer el archivo. Si está en la nube, descárgalo primero al teléfono.',
+    tooLarge:
+      'Supera los {{limit}} MB, el límite de una copia. Comprueba que sea el archivo correcto.',
+    notUtf8:
+      'Se guardó con otra codificación de texto. Usa la copia original o guárdalo como UTF-8.',
+    notJson:
+      'No es un archivo JSON legible. Busca uno cuyo nombre empiece por «mood-journal-backup».',
+    truncated:
+      'Le falta el final, quizá por una descarga interrumpida. Vuelve a pasar la copia al teléfono.',
+    otherApp:
+      'No es una copia de seguridad, pero puedes importarlo. Sus registros se añadirán a tu diario.',
+    notBackup:
+      'No es una copia de esta app. Busca un archivo cuyo nombre empiece por «mood-journal-backup».',
+    newerVersion:
+      'Se creó con una versión más reciente de esta app. Actualízala e inténtalo de nuevo.',
+    invalidTable: 'La tabla «{{table}}» falta o está dañada.',
+    invalidRecord: 'La fila {{row}} de la tabla «{{table}}» tiene un valor ausente o no válido.',
+    duplicateId: 'La fila {{row}} de la tabla «{{table}}» repite el ID de una fila anterior.',
+    duplicateDate: 'La fila {{row}} de la tabla «{{table}}» es un segundo registro del {{date}}.',
+    orphanLog:
+      'La fila {{row}} de la tabla «{{table}}» pertenece a un hábito que no está en el archivo.',
+  },
+  deleteAll: {
+    title: 'Eliminar todos los datos',
+    warning: 'Esto no se puede deshacer',
+    consequence:
+      'Se borrarán de este teléfono todos los registros, entradas, hábitos, hallazgos y ajustes. Las copias que guardaste en otro lugar se conservan.',
+    subscription: 'Esto no cancela tu suscripción Pro.',
+    backUpFirst: 'Crear antes una copia',
+    fieldLabel: 'Escribe {{word}} para confirmar',
+    action: 'Eliminar todo',
+    done: 'Se eliminaron todos tus datos.',
+    failed: 'No se pudo eliminar todo. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+  },
+};
