@@ -4,7 +4,7 @@ import {
   createHabitModelArbitrary,
   listModelStreaks,
   toModelDate,
-} from '../habit/test/habit-model';
+} from '../../testing/habit-model';
 import { startChallenge } from './challenge';
 import { applyChallengeProgress } from './challenge-progress';
 import { listAllHabitsDoneDates } from './qualifying-dates';

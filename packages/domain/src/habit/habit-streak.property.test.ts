@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { calculateCompletionRate } from './completion-rate';
 import { calculateBestStreak, calculateStreak } from './habit-streak';
-import { createHabitModelArbitrary, listModelStreaks, toModelDate } from './test/habit-model';
+import {
+  createHabitModelArbitrary,
+  listModelStreaks,
+  toModelDate,
+} from '../../testing/habit-model';
 
 const PARAMETERS = { seed: 2027, numRuns: 300 };
 

@@ -48,6 +48,7 @@ export function ChallengeCard({ challenge, canStart, note }: ChallengeCardProps)
   const name = t(`challenges.name.${key}`);
   const color = COLOR_BY_STATE[state];
   const isCompleted = state === 'completed';
+  const hasProgress = isCompleted || state === 'active';
 
   // ChallengeSync misses a completion whose days all precede the editable range, as after an import.
   const checkCompletion = useEffectEvent(useCompletionCheck(key));
@@ -58,11 +59,11 @@ export function ChallengeCard({ challenge, canStart, note }: ChallengeCardProps)
   }, [isCompleted]);
 
   return (
-    <Card>
-      <Row gap="lg">
+    <Card style={styles.card}>
+      <Row style={[styles.summary, hasProgress && styles.fullWidth]}>
         <ProgressRing
           label={name}
-          value={state === 'abandoned' ? 0 : progress}
+          value={hasProgress ? progress : 0}
           maxValue={target}
           color={color}
         >
@@ -77,29 +78,39 @@ export function ChallengeCard({ challenge, canStart, note }: ChallengeCardProps)
           </Text>
         </Column>
       </Row>
-      {note !== undefined && <Text variant="callout">{note}</Text>}
-      <Row style={styles.footer}>
+      {hasProgress && (
         <Column style={styles.status}>
-          {(isCompleted || state === 'active') && (
-            <Text variant="headline" color={color}>
-              {isCompleted
-                ? t('challenges.completed')
-                : t('challenges.progress', { progress, target })}
-            </Text>
-          )}
-          {state === 'active' && startedOn !== null && (
+          <Text variant="headline" color={isCompleted ? 'success' : 'text'}>
+            {isCompleted
+              ? t('challenges.completed')
+              : t('challenges.progress', { progress, target })}
+          </Text>
+          {!isCompleted && startedOn !== null && (
             <Text variant="caption" color="textSecondary">
               {t('challenges.startedOn', { date: formatter.formatDate(startedOn, 'monthAndDay') })}
             </Text>
           )}
         </Column>
-        <ChallengeButton challenge={challenge} canStart={canStart} />
-      </Row>
+      )}
+      <ChallengeButton challenge={challenge} canStart={canStart} />
+      {note !== undefined && (
+        <Text variant="caption" color="textSecondary" style={styles.fullWidth}>
+          {note}
+        </Text>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // The button stays beside the summary where both fit, and otherwise wraps below it.
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  summary: { flexBasis: 230, flexGrow: 1 },
   status: { flexGrow: 1, flexShrink: 1 },
+  fullWidth: { flexBasis: '100%' },
 });

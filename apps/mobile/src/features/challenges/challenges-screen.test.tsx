@@ -164,6 +164,17 @@ describe('completion', () => {
     expect(screen.getByText('Completed')).toBeVisible();
   });
 
+  it('is not announced if its write fails', async () => {
+    const habitLogs = [...ALL_HABITS_RECORDS.habitLogs, buildHabitLog({ date: '2027-01-07' })];
+    const app = await renderApp({ records: { ...ALL_HABITS_RECORDS, habitLogs } });
+    setReadOnly(app.connection, true);
+
+    await resumeApp(app, '2027-01-07T12:00');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
+    expect(app.haptics.playedEffects).toEqual([]);
+  });
+
   it('ends when the challenge is started again', async () => {
     const challenge = startChallenge('journal_days', '2026-12-01');
     await renderChallenges({

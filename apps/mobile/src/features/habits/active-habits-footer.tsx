@@ -5,7 +5,6 @@ import {
   type Habit,
   type HabitInput,
 } from '@mood-habit-journal/domain';
-import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
@@ -15,14 +14,14 @@ import { useIsPaid } from '../../hooks/app-contexts';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ButtonRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
 import { HabitLimitNotice } from './habit-limit-notice';
 import { createBlankHabitInput, listHabitSuggestions } from './habit-presets';
-import { SuggestionButton } from './suggestion-button';
+import { SuggestionGrid } from './suggestion-lists';
 
 const MAX_HABIT_COUNT_WITH_SUGGESTIONS = 2;
 
@@ -42,24 +41,16 @@ export function ActiveHabitsFooter({ habits, onAdd }: ActiveHabitsFooterProps): 
     <Column gap="lg" style={styles.container}>
       {activeCount === 0 && (
         <EmptyState icon={Sprout} title={t('habits.emptyTitle')} message={t('habits.emptyMessage')}>
-          <Button icon={Plus} label={t('habits.add')} onPress={onAdd} />
+          <Button label={t('habits.add')} onPress={onAdd} />
         </EmptyState>
       )}
       {suggestions.length > 0 && (
-        <Column gap="sm">
-          <Text role="heading" variant="headline">
-            {t('habits.suggestionsTitle')}
-          </Text>
-          <Row gap="sm" style={styles.suggestions}>
-            {suggestions.map((suggestion) => (
-              <SuggestionButton
-                key={suggestion.icon}
-                suggestion={suggestion}
-                onPress={() => onAdd({ ...createBlankHabitInput(habits.length), ...suggestion })}
-              />
-            ))}
-          </Row>
-        </Column>
+        <SuggestionGrid
+          suggestions={suggestions}
+          onSelect={(suggestion) =>
+            onAdd({ ...createBlankHabitInput(habits.length), ...suggestion })
+          }
+        />
       )}
       {!canActivateHabit(habits, isPaid) && (
         <HabitLimitNotice isExceeded={activeCount > FREE_HABIT_LIMIT} />
@@ -83,5 +74,4 @@ export function ActiveHabitsFooter({ habits, onAdd }: ActiveHabitsFooterProps): 
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.sm },
-  suggestions: { flexWrap: 'wrap' },
 });

@@ -25,7 +25,7 @@ const MAX_FONT_SCALE = 1.4;
 const TEXT_COLOR_BY_STATUS: Record<HabitDay['status'], ColorToken> = {
   done: 'onAccent',
   missed: 'text',
-  pending: 'text',
+  pending: 'textSecondary',
   unscheduled: 'textSecondary',
 };
 

@@ -3,19 +3,17 @@ import { type HabitInput, habitInputSchema } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { Button } from '../../ui/button';
 import { SwitchRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
-import { spacing } from '../../ui/theme-tokens';
 import { AppearanceFields } from './appearance-fields';
-import { translateFieldError } from './translate-field-error';
 import type { HabitSuggestion } from './habit-presets';
 import { ScheduleField } from './schedule-field';
-import { SuggestionButton } from './suggestion-button';
+import { SuggestionCarousel } from './suggestion-lists';
+import { translateFieldError } from './translate-field-error';
 import { useSaveHabit } from './use-save-habit';
 
 interface HabitFormProps {
@@ -64,21 +62,7 @@ export function HabitForm({
         )}
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.suggestionScroller}
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestions.map((suggestion) => (
-            <SuggestionButton
-              key={suggestion.icon}
-              suggestion={suggestion}
-              onPress={() => applySuggestion(suggestion)}
-            />
-          ))}
-        </ScrollView>
+        <SuggestionCarousel suggestions={suggestions} onSelect={applySuggestion} />
       )}
       <ScheduleField control={control} />
       <AppearanceFields control={control} />
@@ -101,8 +85,3 @@ export function HabitForm({
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestionScroller: { marginHorizontal: -spacing.lg },
-  suggestions: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { HabitSummary } from '../../database/habit-summaries';
 import { useFormatter } from '../../i18n/language-provider';
 import { useAppNavigation } from '../../navigation/routes';
@@ -14,6 +14,9 @@ import { DayMark } from './day-mark';
 import { HabitLabel } from './habit-label';
 import { useHabitSubtitle } from './use-habit-subtitle';
 
+/** In points at a font scale of 1. Below it, the name needs the space. */
+const MIN_WINDOW_WIDTH_FOR_DAY_MARKS = 360;
+
 interface HabitRowProps {
   summary: HabitSummary;
   isReadOnly: boolean;
@@ -25,6 +28,7 @@ export function HabitRow({ summary, isReadOnly }: HabitRowProps): ReactNode {
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const subtitle = useHabitSubtitle(habit, isReadOnly);
+  const { width, fontScale } = useWindowDimensions();
   const streakColor = streak > 0 ? 'accent' : 'textSecondary';
   return (
     <Card
@@ -41,11 +45,13 @@ export function HabitRow({ summary, isReadOnly }: HabitRowProps): ReactNode {
               {formatter.formatNumber(streak)}
             </Text>
           </Row>
-          <Row gap="xs">
-            {recentDays.map(({ date, status }) => (
-              <DayMark key={date} status={status} color={habit.color} />
-            ))}
-          </Row>
+          {width / fontScale >= MIN_WINDOW_WIDTH_FOR_DAY_MARKS && (
+            <Row gap="xs">
+              {recentDays.map(({ date, status }) => (
+                <DayMark key={date} status={status} color={habit.color} />
+              ))}
+            </Row>
+          )}
         </Column>
       )}
     </Card>

@@ -1,7 +1,7 @@
 export const challenges = {
   title: 'Challenges',
   summary: 'Five small goals, at your own pace',
-  introduction: 'Progress counts by itself, from the day you start.',
+  introduction: 'Days count automatically once you start.',
   name: {
     mood_streak: 'A week in a row',
     journal_days: 'Dear diary',

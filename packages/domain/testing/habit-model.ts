@@ -1,8 +1,6 @@
 import fc from 'fast-check';
-import { buildHabit, buildHabitLog } from '../../../testing';
-import { addDays, type Weekday, WEEKDAYS } from '../../local-date';
-import type { HabitLog } from '../habit';
-import { applyHabitInput } from '../habit-input';
+import { addDays, applyHabitInput, type HabitLog, type Weekday, WEEKDAYS } from '../src';
+import { buildHabit, buildHabitLog } from './record-builders';
 
 /** Day index 0 is a Sunday, so a day's weekday is its index modulo 7. Index 9 is a leap day. */
 export const toModelDate = (dayIndex: number) => addDays('2028-02-20', dayIndex);
