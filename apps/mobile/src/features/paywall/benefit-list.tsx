@@ -34,7 +34,7 @@ export function BenefitList({ requestedFeature }: BenefitListProps): ReactNode {
     ...BENEFITS.filter(({ feature }) => feature !== requestedFeature),
   ];
   return (
-    <Column gap="sm">
+    <Column gap="md">
       {benefits.map(({ feature, icon }) => {
         const isRequested = feature === requestedFeature;
         const backgroundColor = isRequested ? colors.accent : colors.accentMuted;

@@ -1,18 +1,14 @@
 import type { SubscriptionPlan } from '@mood-habit-journal/domain';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useIsPaid, useServices } from '../../hooks/app-contexts';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
-import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { radius, spacing } from '../../ui/theme-tokens';
 import { useShowToast } from '../../ui/toast';
 import { BenefitList } from './benefit-list';
 import { PaywallIllustration } from './paywall-illustration';
@@ -25,7 +21,6 @@ import { useRestorePurchases } from './use-restore-purchases';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { haptics } = useServices();
   const isPaid = useIsPaid();
   const showToast = useShowToast();
@@ -45,50 +40,28 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     }
   }, [isPaid]);
 
-  const action = selectedPlan ? (
-    <PurchaseButton plan={selectedPlan} />
-  ) : (
-    <StoreUnreachableCard onRetry={reloadPlans} />
-  );
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: t('app.pro'),
+      headerTitleAlign: 'center',
+      headerLeft: () => <IconButton icon={X} label={t('app.close')} onPress={navigation.goBack} />,
+    });
+  }, [navigation, t]);
+
+  const purchaseButton = selectedPlan && <PurchaseButton plan={selectedPlan} />;
   return (
-    <Column fill>
-      <ScrollScreen footer={plans ? action : <LoadingState />}>
-        <PaywallIllustration />
-        <Text role="heading" variant="title">
-          {t('paywall.title')}
-        </Text>
-        <BenefitList requestedFeature={route.params?.feature} />
-        {plans && selectedPlan && (
-          <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedPlan} />
-        )}
-        <Column gap="sm">
-          <Button
-            variant="plain"
-            label={t('paywall.restore.label')}
-            isPending={restore.isPending}
-            onPress={restore.run}
-          />
-          <SubscriptionTerms />
-        </Column>
-      </ScrollScreen>
-      <View
-        style={[
-          styles.closeButton,
-          { backgroundColor: colors.surface, borderColor: colors.divider },
-        ]}
-      >
-        <IconButton icon={X} color="text" label={t('app.close')} onPress={navigation.goBack} />
-      </View>
-    </Column>
+    <ScrollScreen footer={plans ? purchaseButton : <LoadingState />}>
+      <PaywallIllustration />
+      <Text role="heading" variant="title">
+        {t('paywall.title')}
+      </Text>
+      {plans?.length === 0 && <StoreUnreachableCard onRetry={reloadPlans} />}
+      <BenefitList requestedFeature={route.params?.feature} />
+      {plans && selectedPlan && (
+        <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedPlan} />
+      )}
+      <Button variant="plain" label={t('paywall.restore.label')} isPending={restore.isPending} onPress={restore.run} />
+      <SubscriptionTerms />
+    </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  closeButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radius.full,
-  },
-});

@@ -1,7 +1,7 @@
 import type { Translation } from '../../translation';
 
 export const paywall: Translation['paywall'] = {
-  title: 'Mehr entdecken mit Pro',
+  title: 'Entdecke Pro',
   benefits: {
     weekly: {
       title: 'Wöchentliche Erkenntnisse',
