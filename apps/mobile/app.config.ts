@@ -11,7 +11,7 @@ import { withoutPushEntitlement } from './config/without-push-entitlement';
 import { version } from './package.json';
 import { darkTheme, lightTheme } from './src/ui/theme-tokens';
 
-// The defaults only let the config load without warnings: a native build fails on a missing variable.
+// The defaults only let the config load: a native build fails on a missing variable.
 const {
   APP_ID = 'com.example.moodhabitjournal',
   ADMOB_IOS_APP_ID = '',

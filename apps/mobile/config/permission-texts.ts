@@ -5,7 +5,7 @@ interface PermissionTexts {
   NSHealthUpdateUsageDescription: string;
 }
 
-/** Keyed by iOS locale. Expo does not escape these, so they must not contain an ASCII double quote. */
+/** Keyed by iOS locale. Expo does not escape ASCII double quotes, so none may occur. */
 export const PERMISSION_TEXTS = {
   en: {
     NSFaceIDUsageDescription: 'Face ID unlocks your journal when the app lock is on.',

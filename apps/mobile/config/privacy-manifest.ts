@@ -11,8 +11,8 @@ const REASONS_BY_API_CATEGORY = {
 };
 
 /**
- * Apple counts data as collected only if it is retained beyond the request, which the insight server
- * does not do. The Google Mobile Ads SDK declares its collection in a manifest of its own.
+ * Apple counts data as collected only if it is retained beyond the request, which the insight
+ * server does not do. The Google Mobile Ads SDK declares its collection in its own manifest.
  */
 export const PRIVACY_MANIFEST: PrivacyManifest = {
   NSPrivacyTracking: false,

@@ -3,7 +3,7 @@ import type { Subscription, SubscriptionPlan } from '@mood-habit-journal/domain'
 /** A `pending` purchase awaits a payment or a parent's approval, and grants nothing until then. */
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'refused';
 
-/** The App Store or Google Play. Every promise rejects if the store is unreachable. */
+/** The App Store or Google Play. Offline, a request rejects or uses the on-device cache. */
 export interface EntitlementStore {
   /** Returns the plans that this user can buy, in display order. */
   getPlans(): Promise<SubscriptionPlan[]>;

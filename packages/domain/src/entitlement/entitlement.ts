@@ -32,7 +32,7 @@ export function hasPaidAccess({ tier, expiresAt }: Entitlement, now: Date): bool
   return tier !== 'free' && (expiresAt === null || now.getTime() < expiresAt + GRACE_PERIOD_MS);
 }
 
-/** Returns whether the store has reported no subscription. A reinstall or an expired cache has not. */
+/** Returns whether the store has reported no subscription. False until its first response. */
 export function isConfirmedFreeTier({ tier, lastChecked }: Entitlement): boolean {
   return tier === 'free' && lastChecked !== DEFAULT_ENTITLEMENT.lastChecked;
 }

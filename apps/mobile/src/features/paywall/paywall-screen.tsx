@@ -60,7 +60,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       {plans && selectedPlan && (
         <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={setSelectedPlan} />
       )}
-      <Button variant="plain" label={t('paywall.restore.label')} isPending={restore.isPending} onPress={restore.run} />
+      <Button
+        variant="plain"
+        label={t('paywall.restore.label')}
+        isPending={restore.isPending}
+        onPress={restore.run}
+      />
       <SubscriptionTerms />
     </ScrollScreen>
   );
