@@ -1,0 +1,46 @@
+import { type Language, LANGUAGES } from '@mood-habit-journal/domain';
+import type { SentenceRole } from './sentence-roles';
+
+/** The sentences of each message. The pool fills in this order, first insights first. */
+export const ROLES_BY_TOPIC = {
+  early_pattern: ['comparison', 'earlyEvidence'],
+  best_day: ['bestDay', 'moreData'],
+  summary: ['summary', 'moreData'],
+  low_prompt: ['lowQuestion'],
+  neutral_prompt: ['neutralQuestion'],
+  high_prompt: ['highQuestion'],
+  tasks_prompt: ['tasksQuestion'],
+  people_prompt: ['peopleQuestion'],
+  leisure_prompt: ['leisureQuestion'],
+  energy_prompt: ['energyQuestion'],
+  tension_prompt: ['tensionQuestion'],
+  linked_habit: ['comparison', 'pickTime'],
+  continue_habit: ['habitCount', 'keepGoing'],
+  plan_habit: ['habitCount', 'pickTime'],
+  start_habit: ['habitDue', 'linkRoutine'],
+  gentle_habit: ['lowDays', 'easyMoment'],
+  rest: ['lowDays', 'takeBreak'],
+  reflect: ['pause', 'notice'],
+  savor: ['goodDays', 'repeatActivity'],
+  likely_pattern: ['comparison', 'likelyEvidence'],
+  strong_pattern: ['comparison', 'strongEvidence'],
+  mood_change: ['comparison', 'weekQuestion'],
+  habit_change: ['habitCount', 'weekQuestion'],
+  stable_weekday: ['stableWeekday', 'moreData'],
+} satisfies Record<string, SentenceRole[]>;
+
+export type Topic = keyof typeof ROLES_BY_TOPIC;
+
+/** Everything that a prompt depends on. It holds no name, number or direction. */
+export interface MessageKey {
+  topic: Topic;
+  language: Language;
+}
+
+export const MESSAGE_KEYS: MessageKey[] = (Object.keys(ROLES_BY_TOPIC) as Topic[]).flatMap(
+  (topic) => LANGUAGES.map((language) => ({ topic, language })),
+);
+
+export function serializeKey({ topic, language }: MessageKey): string {
+  return `${language}:${topic}`;
+}

@@ -1,0 +1,3 @@
+export { examples } from './examples';
+export { phrases } from './phrases';
+export { terms } from './terms';

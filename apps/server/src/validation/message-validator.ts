@@ -1,0 +1,59 @@
+import { listExampleMessages } from '../generation/example-messages';
+import { removePlaceholders } from '../generation/placeholders';
+import { type MessageKey, ROLES_BY_TOPIC } from '../generation/topics';
+import { LOCALES } from '../locales';
+import type { Completion } from '../model/language-model';
+import { detectLanguage } from './detect-language';
+import { findSentenceDefect, type Sentence, type SentenceDefect } from './sentence-validator';
+
+/** A token with a lower probability counts as uncertain. */
+const MIN_CONFIDENT_PROBABILITY = 0.2;
+
+export type RejectionReason = 'truncated' | 'malformed' | 'language' | 'copy' | SentenceDefect;
+
+/** Returns why `completion` must not be served for `key`, or undefined if it may be. */
+export function findRejectionReason(
+  key: MessageKey,
+  completion: Completion,
+): RejectionReason | undefined {
+  if (completion.isTruncated) {
+    return 'truncated';
+  }
+  const sentences = parseSentences(key, completion);
+  if (sentences === undefined) {
+    return 'malformed';
+  }
+  if (detectLanguage(removePlaceholders(completion.text)) !== key.language) {
+    return 'language';
+  }
+  const defect = sentences
+    .map((sentence) => findSentenceDefect(sentence, LOCALES[key.language]))
+    .find((reason) => reason !== undefined);
+  return defect ?? (listExampleMessages(key).includes(completion.text) ? 'copy' : undefined);
+}
+
+/** Returns one sentence per role of the topic, or undefined if the text has another structure. */
+function parseSentences(key: MessageKey, { text, tokens }: Completion): Sentence[] | undefined {
+  const { characters, examples, sentenceSeparator } = LOCALES[key.language];
+  const roles = ROLES_BY_TOPIC[key.topic];
+  const contentPattern = `(?:[${characters}]|\\{\\w+\\})+`;
+  // A sentence starts with no lowercase letter, and ends with the punctuation of its examples.
+  const messagePattern = roles
+    .map((role) => `((?![ ,\\p{Ll}])${contentPattern}[${examples[role][0].slice(-1)}])`)
+    .join(sentenceSeparator);
+  const indices = new RegExp(`^${messagePattern}$`, 'du').exec(text)?.indices;
+  if (indices === undefined) {
+    return undefined;
+  }
+  const uncertainTokens = tokens.filter((token) => token.probability < MIN_CONFIDENT_PROBABILITY);
+  return roles.map((role, index) => {
+    const [start, end] = indices[index + 1] ?? [0, 0];
+    return {
+      role,
+      text: text.slice(start, end),
+      uncertainSpans: uncertainTokens
+        .filter((token) => token.end >= start && token.start < end)
+        .map((token) => ({ start: token.start - start, end: token.end - start })),
+    };
+  });
+}

@@ -1,0 +1,99 @@
+import { listPlaceholders, removePlaceholders } from '../generation/placeholders';
+import { SENTENCE_RULES, type SentenceRole, type SentenceRule } from '../generation/sentence-roles';
+import type { ForbiddenTermGroup, Locale } from '../locales/locale';
+import type { TextSpan } from '../model/language-model';
+import { findTerms } from './find-terms';
+
+const MIN_LENGTH_RATIO = 0.5;
+const MAX_LENGTH_RATIO = 1.3;
+
+const ALWAYS_FORBIDDEN: ForbiddenTermGroup[] = [
+  'number',
+  'medical',
+  'negation',
+  'time',
+  'judgment',
+  'wrongPerson',
+];
+
+const FORBIDDEN_GROUPS: Record<SentenceRule['type'], ForbiddenTermGroup[]> = {
+  finding: [
+    ...ALWAYS_FORBIDDEN,
+    'direction',
+    'overstatement',
+    'cause',
+    'habitAlteration',
+    'advice',
+  ],
+  suggestion: [...ALWAYS_FORBIDDEN, 'habitAlteration', 'direction', 'overstatement', 'cause'],
+  question: [...ALWAYS_FORBIDDEN, 'habitAlteration'],
+};
+
+export interface Sentence {
+  role: SentenceRole;
+  text: string;
+  /** The tokens that the model sampled with a low probability. */
+  uncertainSpans: TextSpan[];
+}
+
+export type SentenceDefect =
+  ForbiddenTermGroup | 'placeholder' | 'missingTerm' | 'length' | 'uncertain';
+
+export function findSentenceDefect(sentence: Sentence, locale: Locale): SentenceDefect | undefined {
+  const { type, requiredTerms = [] }: SentenceRule = SENTENCE_RULES[sentence.role];
+  const forbiddenGroup = FORBIDDEN_GROUPS[type].find((group) =>
+    hasNewTerm(sentence, group, locale),
+  );
+  if (forbiddenGroup !== undefined) {
+    return forbiddenGroup;
+  }
+  if (!hasExpectedPlaceholders(sentence, locale)) {
+    return 'placeholder';
+  }
+  if (requiredTerms.some((group) => findTerms(sentence.text, group, locale).length === 0)) {
+    return 'missingTerm';
+  }
+  if (!hasExpectedLength(sentence, locale)) {
+    return 'length';
+  }
+  if (!sentence.uncertainSpans.every((span) => occursInExamples(sentence, span, locale))) {
+    return 'uncertain';
+  }
+  return undefined;
+}
+
+/** A forbidden term is allowed in a role whose own examples use it, such as "highest" in bestDay. */
+function hasNewTerm({ role, text }: Sentence, group: ForbiddenTermGroup, locale: Locale): boolean {
+  const allowedTerms = findTerms(locale.examples[role].join(' '), group, locale);
+  return findTerms(removePlaceholders(text), group, locale).some(
+    (term) => !allowedTerms.includes(term),
+  );
+}
+
+/** The words beside a placeholder decide what its value means, and whether it is grammatical. */
+function hasExpectedPlaceholders(sentence: Sentence, locale: Locale): boolean {
+  const placeholders = listPlaceholders(sentence.text);
+  const [example] = locale.examples[sentence.role];
+  return (
+    placeholders.join() === listPlaceholders(example).join() &&
+    placeholders.every((placeholder) => {
+      const start = sentence.text.indexOf(placeholder);
+      return occursInExamples(sentence, { start, end: start + placeholder.length }, locale);
+    })
+  );
+}
+
+function hasExpectedLength({ role, text }: Sentence, { examples }: Locale): boolean {
+  const exampleLengths = examples[role].map((example) => example.length);
+  return (
+    text.length >= MIN_LENGTH_RATIO * Math.min(...exampleLengths) &&
+    text.length <= MAX_LENGTH_RATIO * Math.max(...exampleLengths)
+  );
+}
+
+/** Returns whether an example of the sentence's role contains `span` with the same context. */
+function occursInExamples({ role, text }: Sentence, span: TextSpan, locale: Locale): boolean {
+  const { contextLength, examples } = locale;
+  const excerpt = text.slice(Math.max(0, span.start - contextLength), span.end + contextLength);
+  return examples[role].some((example) => example.toLowerCase().includes(excerpt.toLowerCase()));
+}
