@@ -20,7 +20,7 @@ export interface Locale {
   formatter: Formatter;
 }
 
-/** Returns the local equivalent of the server's text for `stats`. `date` selects a coaching tip. */
+/** Returns the local equivalent of the server's text for `stats`. `date` selects a coaching variant. */
 export function formatInsightTemplate(
   stats: PatternStats | CoachingStats,
   date: LocalDate,
@@ -93,7 +93,8 @@ function formatCoaching(stats: CoachingStats, date: LocalDate, locale: Locale): 
       date,
     );
   }
-  const observation = t(`insightTemplates.coaching.${stats.action}`, {
+  const observations = t(`insightTemplates.coaching.${stats.action}`, {
+    returnObjects: true,
     name: stats.habit,
     ...('gap' in stats && { difference: formatDifference(stats.gap, locale) }),
     ...('days_done' in stats && {
@@ -102,7 +103,7 @@ function formatCoaching(stats: CoachingStats, date: LocalDate, locale: Locale): 
     }),
   });
   const tip = selectDailyText(t('insightTemplates.tips.habit', { returnObjects: true }), date);
-  return joinSentences([observation, tip], locale);
+  return joinSentences([selectDailyText(observations, date), tip], locale);
 }
 
 function formatDifference(gap: number, { t, formatter }: Locale): string {

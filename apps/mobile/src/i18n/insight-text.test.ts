@@ -56,11 +56,11 @@ const TEMPLATE_CASES: [Statement['stats'], string][] = [
   [SUMMARY_STATS, 'Your mood averaged 3.0 out of 5 over 7 check-ins.'],
   [
     { action: 'linked_habit', habit: '{habit}', gap: 0.8, evidence: 'likely' },
-    'Your mood has averaged 0.8 points higher on days you completed “Run”. Pick a time for it today that feels easy.',
+    'Your mood has averaged 0.8 points higher on days you completed “Run”. Pick an easy moment for it today.',
   ],
   [
     { action: 'plan_habit', habit: '{habit}', days_done: 2, days_scheduled: 5 },
-    'You made time for “Run” 2 out of 5 times in the last seven days. Pick a time for it today that feels easy.',
+    'You checked off “Run” 2 times in the last seven days. Pick an easy moment for it today.',
   ],
   [{ action: 'reflect' }, 'Pause once today, take three slow breaths, and notice how you feel.'],
 ];
@@ -125,6 +125,12 @@ describe('composeInsightText', () => {
     ).toBe(`AI text. ${expectedSentence}`);
   });
 
+  it('appends a caution to the negative gap of a habit', () => {
+    expect(
+      composeText({ stats: { ...RUN_STATS, factor_type: 'habit', gap: -1 } }, 'en', 'AI text.'),
+    ).toBe('AI text. It doesn’t mean the habit is the cause.');
+  });
+
   it('keeps the introduction before the AI text', () => {
     const insight = buildInsight({
       introduction: { topic: 'summary', stats: SUMMARY_STATS },
@@ -132,7 +138,7 @@ describe('composeInsightText', () => {
     });
 
     expect(composeInsightText(insight, createLocale('en'), '“{habit}” stands out.')).toBe(
-      'Your mood averaged 3.0 out of 5 over 7 check-ins. “Run” stands out.',
+      'Your mood averaged 3.0 out of 5 over 7 check-ins.\n\n“Run” stands out.',
     );
   });
 });

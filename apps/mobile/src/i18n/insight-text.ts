@@ -27,13 +27,11 @@ export function composeInsightText(draft: InsightDraft, locale: Locale, aiText?:
     statement: Statement,
     text = formatInsightTemplate(statement.stats, draft.periodEnd, locale),
   ): string =>
-    joinSentences([insertName(text, statement, locale), formatTopScore(statement, locale)], locale);
+    joinSentences([insertName(text, statement, locale), formatRemark(statement, locale)], locale);
 
   const { introduction, statement } = content;
-  return joinSentences(
-    [introduction && formatStatement(introduction), formatStatement(statement, aiText)],
-    locale,
-  );
+  const mainText = formatStatement(statement, aiText);
+  return introduction ? `${formatStatement(introduction)}\n\n${mainText}` : mainText;
 }
 
 function insertName(text: string, { name = '', tagLabelKey }: Statement, { t }: Locale): string {
@@ -43,7 +41,12 @@ function insertName(text: string, { name = '', tagLabelKey }: Statement, { t }: 
   );
 }
 
-function formatTopScore({ topScore, stats }: Statement, { t }: Locale): string | undefined {
+/** Returns the sentence that follows both the template and the AI text. */
+function formatRemark({ topScore, stats }: Statement, { t }: Locale): string | undefined {
+  // The habit may be a medication, which a negative gap must not discourage.
+  if ('factor_type' in stats && stats.factor_type === 'habit' && stats.gap < 0) {
+    return t('insightTemplates.notCausal');
+  }
   if (!topScore) {
     return undefined;
   }

@@ -68,6 +68,15 @@ describe('draftCoaching', () => {
     });
   });
 
+  it.each([
+    ['plan_habit', buildWeek('22222222', '-xxx---')],
+    ['reflect', buildWeek('22222222', '', [])],
+  ])('suggests %s instead of mentioning low days twice in a row', (action, input) => {
+    const history = [draftCoaching(input, MONDAY, [])];
+
+    expect(getStats(draftCoaching(input, '2027-01-12', history))).toMatchObject({ action });
+  });
+
   it('cites no early link', () => {
     expect(getStats(draftCoaching(buildWeek('5544223', 'xxxx---'), MONDAY, []))).toMatchObject({
       action: 'plan_habit',

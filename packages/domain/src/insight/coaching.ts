@@ -1,5 +1,5 @@
-import { type AnalysisInput, getHabitFactorId } from '../analysis';
-import { calculateCompletionRate, getHabitDayStatus, type Habit } from '../habit';
+import type { AnalysisInput } from '../analysis';
+import { getHabitDayStatus, type Habit } from '../habit';
 import {
   addDays,
   type DateRange,
@@ -7,21 +7,22 @@ import {
   getTrailingRange,
   type LocalDate,
 } from '../local-date';
+import { createProgressSuggestion, listLinkedSuggestions } from './habit-suggestions';
 import { NAME_PLACEHOLDER } from './insight-contract';
 import type { CoachingStats } from './insight-stats';
 import { summarizePeriod } from './period-summary';
-import { rankCandidates } from './rank-candidates';
-import { createInsightDraft, type InsightDraft, listTopics, type Statement } from './statement';
+import { createInsightDraft, type InsightDraft, listStatements, type Statement } from './statement';
 
-/** A suggestion is not made again within this number of days while there is another. */
+/** Up to this number of habits take turns. */
 export const COACHING_HISTORY_LENGTH = 28;
+
+/** An action that refers to mood is not repeated within this number of suggestions. */
+const MOOD_ACTION_INTERVAL = 6;
 
 const MAX_LOW_MEAN_SCORE = 2.5;
 const MIN_GOOD_MEAN_SCORE = 3.75;
-const MIN_CONTINUE_RATIO = 0.7;
-const MIN_SCHEDULED_DAY_COUNT = 2;
 
-const REFLECT_STATEMENT: Statement = { topic: 'reflect', stats: { action: 'reflect' } };
+const ACTION_BY_MOOD_LEVEL = { low: 'rest', neutral: 'reflect', good: 'savor' } as const;
 
 /** Returns the last seven complete days. */
 export function getCoachingPeriod(today: LocalDate): DateRange {
@@ -39,37 +40,17 @@ export function draftCoaching(
   today: LocalDate,
   history: InsightDraft[],
 ): InsightDraft {
-  const recentTopics = history.slice(0, COACHING_HISTORY_LENGTH).flatMap(listTopics);
-  const getAge = ({ topic }: Statement): number =>
-    recentTopics.includes(topic) ? recentTopics.indexOf(topic) : COACHING_HISTORY_LENGTH;
-  const [statement = REFLECT_STATEMENT] = listSuggestions(input, today).sort(
-    (a, b) => getAge(b) - getAge(a),
-  );
-  return createInsightDraft('coaching', getCoachingPeriod(today), { statement });
-}
-
-/** Returns the suggestions that fit `today`, most useful first. */
-function listSuggestions(input: AnalysisInput, today: LocalDate): Statement[] {
-  const meanScore = summarizePeriod(input.moodEntries, getCoachingPeriod(today))?.meanScore;
-  const isLow = meanScore !== undefined && meanScore <= MAX_LOW_MEAN_SCORE;
-  const isGood = meanScore !== undefined && meanScore >= MIN_GOOD_MEAN_SCORE;
-  const habits = listUndoneHabits(input, today);
-  if (habits.length > 0) {
-    return [
-      ...listLinkedSuggestions(input, habits, today),
-      ...(isLow ? habits.map(createGentleSuggestion) : []),
-      ...habits.map((habit) => ({
-        topic: `habit:${habit.id}`,
-        stats: getProgressStats(input, habit, today),
+  const period = getCoachingPeriod(today);
+  const pastStatements = history.flatMap(listStatements);
+  const habit = findLeastRecentHabit(listUndoneHabits(input, today), pastStatements);
+  const statement = habit
+    ? {
+        topic: habit.id,
         name: habit.name,
-      })),
-    ];
-  }
-  if (isLow || isGood) {
-    const action = isLow ? 'rest' : 'savor';
-    return [{ topic: action, stats: { action } }, REFLECT_STATEMENT];
-  }
-  return [REFLECT_STATEMENT];
+        stats: selectHabitSuggestion(input, habit, period, pastStatements),
+      }
+    : { topic: 'mood', stats: selectMoodSuggestion(input, period, pastStatements) };
+  return createInsightDraft('coaching', period, { statement });
 }
 
 function listUndoneHabits({ habits, habitLogs }: AnalysisInput, today: LocalDate): Habit[] {
@@ -81,48 +62,51 @@ function listUndoneHabits({ habits, habitLogs }: AnalysisInput, today: LocalDate
     .sort((a, b) => a.sort - b.sort);
 }
 
-/** A negative gap yields no suggestion: the habit may be a medication. */
-function listLinkedSuggestions(
-  input: AnalysisInput,
-  habits: Habit[],
-  today: LocalDate,
-): Statement[] {
-  return rankCandidates(input, getCoachingPeriod(today)).flatMap(
-    ({ category, factorId, statement: { stats } }): Statement[] => {
-      const habit = habits.find(({ id }) => getHabitFactorId(id) === factorId);
-      const hasEvidence = category === 'likely' || category === 'strong';
-      if (!habit || !hasEvidence || stats.candidate !== 'factor' || stats.gap < 0) {
-        return [];
-      }
-      const { gap } = stats;
-      return [
-        {
-          topic: `linked_habit:${habit.id}`,
-          stats: { action: 'linked_habit', habit: NAME_PLACEHOLDER, gap, evidence: category },
-          name: habit.name,
-        },
-      ];
-    },
+function findLeastRecentHabit(habits: Habit[], pastStatements: Statement[]): Habit | undefined {
+  const topics = pastStatements.map(({ topic }) => topic);
+  return (
+    habits.find(({ id }) => !topics.includes(id)) ??
+    [...habits].sort((a, b) => topics.indexOf(b.id) - topics.indexOf(a.id))[0]
   );
 }
 
-function createGentleSuggestion({ name }: Habit): Statement {
-  return {
-    topic: 'gentle_habit',
-    stats: { action: 'gentle_habit', habit: NAME_PLACEHOLDER },
-    name,
-  };
+function selectHabitSuggestion(
+  input: AnalysisInput,
+  habit: Habit,
+  period: DateRange,
+  pastStatements: Statement[],
+): CoachingStats {
+  const moodSuggestions = listLinkedSuggestions(input, habit, period);
+  if (getMoodLevel(input, period) === 'low') {
+    moodSuggestions.push({ action: 'gentle_habit', habit: NAME_PLACEHOLDER });
+  }
+  const recentStatements = pastStatements.slice(0, MOOD_ACTION_INTERVAL);
+  return (
+    moodSuggestions.find(({ action }) => !hasAction(recentStatements, action)) ??
+    createProgressSuggestion(input, habit, period)
+  );
 }
 
-function getProgressStats(input: AnalysisInput, habit: Habit, today: LocalDate): CoachingStats {
-  const rate = calculateCompletionRate(habit, input.habitLogs, getCoachingPeriod(today), today);
-  if (!rate || rate.doneDayCount === 0 || rate.scheduledDayCount < MIN_SCHEDULED_DAY_COUNT) {
-    return { action: 'start_habit', habit: NAME_PLACEHOLDER };
+function selectMoodSuggestion(
+  input: AnalysisInput,
+  period: DateRange,
+  pastStatements: Statement[],
+): CoachingStats {
+  const action = ACTION_BY_MOOD_LEVEL[getMoodLevel(input, period)];
+  return { action: hasAction(pastStatements.slice(0, 1), action) ? 'reflect' : action };
+}
+
+function getMoodLevel(
+  { moodEntries }: AnalysisInput,
+  period: DateRange,
+): keyof typeof ACTION_BY_MOOD_LEVEL {
+  const summary = summarizePeriod(moodEntries, period);
+  if (summary && summary.meanScore <= MAX_LOW_MEAN_SCORE) {
+    return 'low';
   }
-  return {
-    action: rate.ratio >= MIN_CONTINUE_RATIO ? 'continue_habit' : 'plan_habit',
-    habit: NAME_PLACEHOLDER,
-    days_done: rate.doneDayCount,
-    days_scheduled: rate.scheduledDayCount,
-  };
+  return summary && summary.meanScore >= MIN_GOOD_MEAN_SCORE ? 'good' : 'neutral';
+}
+
+function hasAction(statements: Statement[], action: CoachingStats['action']): boolean {
+  return statements.some(({ stats }) => 'action' in stats && stats.action === action);
 }

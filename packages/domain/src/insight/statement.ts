@@ -56,7 +56,7 @@ export function parseInsightContent(statsJson: string): InsightContent | null {
   return result.success ? result.output : null;
 }
 
-export function listTopics({ statsJson }: InsightDraft): string[] {
+export function listStatements({ statsJson }: InsightDraft): Statement[] {
   const content = parseInsightContent(statsJson);
-  return [content?.statement, content?.introduction].flatMap((statement) => statement?.topic ?? []);
+  return [content?.statement, content?.introduction].filter((statement) => statement !== undefined);
 }

@@ -103,6 +103,12 @@ describe('draftWeeklyInsight', () => {
     expect(getStats(draft)).toMatchObject({ candidate: 'summary' });
   });
 
+  it('omits an early pattern with fewer than five days in a group', () => {
+    const input = buildTwoWeeks('-------5544223', '-------xxxx---');
+
+    expect(getStats(draftWeeklyInsight(input, WEEK, []))).toMatchObject({ candidate: 'summary' });
+  });
+
   it('introduces a new pattern with a statement about the week', () => {
     expect(getContent(draftWeeklyInsight(strongPatternInput, WEEK, []))).toMatchObject({
       introduction: { stats: { average: 3.4 } },

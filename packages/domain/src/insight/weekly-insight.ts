@@ -9,13 +9,14 @@ import {
 import { type Candidate, isAboutPeriod } from './candidate';
 import { summarizePeriod } from './period-summary';
 import { rankCandidates } from './rank-candidates';
-import { createInsightDraft, type InsightDraft, listTopics } from './statement';
+import { createInsightDraft, type InsightDraft, listStatements } from './statement';
 
 /** A pattern is not stated again at the same evidence level within this number of insights. */
 export const WEEKLY_HISTORY_LENGTH = 12;
 
-/** A smaller gap at the 'early' level is too likely to be chance to lead a weekly insight. */
+// Below either minimum, an 'early' pattern is too likely to be chance for a weekly insight.
 const MIN_EARLY_MOOD_GAP = 0.5;
+const MIN_EARLY_GROUP_DAY_COUNT = 5;
 
 export function getLastCompleteWeek(today: LocalDate): DateRange {
   return getWeekRange(addDays(today, -DAYS_PER_WEEK));
@@ -34,9 +35,7 @@ export function draftWeeklyInsight(
   if (!summarizePeriod(input.moodEntries, week)) {
     return null;
   }
-  const candidates = rankCandidates(input, week).filter(
-    ({ category, magnitude }) => category !== 'early' || magnitude >= MIN_EARLY_MOOD_GAP,
-  );
+  const candidates = rankCandidates(input, week).filter((candidate) => !isWeakPattern(candidate));
   const newCandidates = excludeRepetitions(candidates, history);
   const weekCandidate = newCandidates.find(isAboutPeriod) ?? candidates.find(isAboutPeriod);
   if (!weekCandidate) {
@@ -49,11 +48,17 @@ export function draftWeeklyInsight(
   });
 }
 
+function isWeakPattern({ category, magnitude, statement: { stats } }: Candidate): boolean {
+  const hasSmallGroup =
+    'days_not' in stats && Math.min(stats.days_done, stats.days_not) < MIN_EARLY_GROUP_DAY_COUNT;
+  return category === 'early' && (magnitude < MIN_EARLY_MOOD_GAP || hasSmallGroup);
+}
+
 function excludeRepetitions(candidates: Candidate[], history: InsightDraft[]): Candidate[] {
-  const previousTopics = history.slice(0, 1).flatMap(listTopics);
-  const recentTopics = history.slice(0, WEEKLY_HISTORY_LENGTH).flatMap(listTopics);
+  const previousStatements = history.slice(0, 1).flatMap(listStatements);
+  const recentStatements = history.slice(0, WEEKLY_HISTORY_LENGTH).flatMap(listStatements);
   return candidates.filter((candidate) => {
-    const topics = isAboutPeriod(candidate) ? previousTopics : recentTopics;
-    return !topics.includes(candidate.statement.topic);
+    const statements = isAboutPeriod(candidate) ? previousStatements : recentStatements;
+    return statements.every(({ topic }) => topic !== candidate.statement.topic);
   });
 }

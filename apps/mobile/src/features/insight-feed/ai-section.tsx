@@ -13,7 +13,7 @@ export function AiSection(): ReactNode {
   const settings = useSettings();
   const saveAiEnabled = useAction((aiEnabled: boolean) => updateSettings(database, { aiEnabled }));
   return (
-    <Section footnote={t('insightFeed.ai.description')}>
+    <Section title={t('insightFeed.ai.sectionTitle')} footnote={t('insightFeed.ai.description')}>
       <SwitchRow
         icon={Sparkles}
         title={t('insightFeed.ai.title')}

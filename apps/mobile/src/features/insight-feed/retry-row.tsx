@@ -8,6 +8,7 @@ import { useAction } from '../../hooks/use-action';
 import { Button } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme-tokens';
 import { useShowToast } from '../../ui/toast';
 
 export function RetryRow({ insight }: { insight: Insight }): ReactNode {
@@ -33,6 +34,12 @@ export function RetryRow({ insight }: { insight: Insight }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // The negative margins cancel the button's padding, so that its label aligns with the card's text.
+  row: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginEnd: -spacing.lg,
+    marginBottom: -spacing.md,
+  },
   message: { flexGrow: 1, flexBasis: 140 },
 });

@@ -13,7 +13,7 @@ export const insightFeed: Translation['insightFeed'] = {
   },
   notEnoughData:
     'Für letzte Woche gibt es zu wenige Daten. Mit Check-ins an mindestens {{dayCount}} Tagen dieser Woche kommt am Montag deine Erkenntnis.',
-  nextWeekly: 'Die der letzten Woche steht ganz oben. Die nächste kommt am Montag.',
+  nextWeekly: 'Du findest sie ganz oben auf dieser Seite. Die nächste kommt am Montag.',
   preparing: 'Deine letzten Tage werden ausgewertet …',
   failed: 'Der KI-Text ist gerade nicht verfügbar.',
   retry: 'Wiederholen',
@@ -25,6 +25,7 @@ export const insightFeed: Translation['insightFeed'] = {
     title: 'KI-Texte',
     description:
       'Um Erkenntnisse und Fragen zu formulieren, erhält unser Server Statistiken, Stimmungswerte, vorgegebene Stichwörter und eine zufällige ID, aber nie etwas, das du tippst.',
+    sectionTitle: 'Datenschutz',
   },
   support: {
     title: 'Das waren schwere Tage',

@@ -34,21 +34,34 @@ export const insightTemplates: Translation['insightTemplates'] = {
   topScore_one: 'Dein höchster Wert war eine {{score}}, an {{count}} Tag.',
   topScore_other: 'Dein höchster Wert war eine {{score}}, an {{count}} Tagen.',
   sameScore: 'Sie war jedes Mal gleich.',
+  notCausal: 'Das heißt nicht, dass die Gewohnheit der Grund ist.',
   coaching: {
-    linked_habit:
-      'An Tagen mit der Gewohnheit „{{name}}“ war deine Stimmung im Schnitt {{difference}}.',
-    continue_habit:
-      'Bei der Gewohnheit „{{name}}“ bist du gut im Rhythmus: {{doneCount}} von {{scheduledCount}} Mal in den letzten sieben Tagen.',
-    plan_habit:
-      'Für die Gewohnheit „{{name}}“ hast du dir in den letzten sieben Tagen {{doneCount}} von {{scheduledCount}} Mal Zeit genommen.',
-    start_habit: 'Heute ist ein guter Tag, um mit der Gewohnheit „{{name}}“ loszulegen.',
-    gentle_habit:
-      'Die letzten Tage waren wohl schwer. Sei nachsichtig mit dir, auch bei der Gewohnheit „{{name}}“.',
+    linked_habit: {
+      1: 'An Tagen mit der Gewohnheit „{{name}}“ war deine Stimmung im Schnitt {{difference}}.',
+    },
+    gentle_habit: {
+      1: 'Die letzten Tage waren wohl schwer. Mit der Gewohnheit „{{name}}“ sorgst du ein Stück weit für dich.',
+    },
+    continue_habit: {
+      1: 'Bei der Gewohnheit „{{name}}“ bist du gut im Rhythmus: {{doneCount}} von {{scheduledCount}} Mal in den letzten sieben Tagen.',
+      2: 'Die Gewohnheit „{{name}}“ läuft gut: zuletzt an {{doneCount}} von {{scheduledCount}} geplanten Tagen.',
+      3: 'An {{doneCount}} der letzten sieben Tage bist du bei der Gewohnheit „{{name}}“ drangeblieben.',
+    },
+    plan_habit: {
+      1: 'Die Gewohnheit „{{name}}“ hast du in den letzten sieben Tagen {{doneCount}}-mal abgehakt.',
+      2: 'Die Gewohnheit „{{name}}“ hat in einer Woche {{doneCount}}-mal geklappt, darauf lässt sich aufbauen.',
+      3: 'Die Gewohnheit „{{name}}“ gehörte zu {{doneCount}} der letzten sieben Tage.',
+    },
+    start_habit: {
+      1: 'Die Gewohnheit „{{name}}“ steht auf deiner Liste.',
+      2: 'Eine neue Gelegenheit für die Gewohnheit „{{name}}“.',
+      3: 'Ein guter Tag für die Gewohnheit „{{name}}“.',
+    },
   },
   tips: {
     habit: {
       1: 'Such dir heute eine Uhrzeit dafür aus, die gut passt.',
-      2: 'Verbinde sie heute mit etwas, das du ohnehin tust, etwa einer Mahlzeit.',
+      2: 'Verbinde sie heute mit etwas, das du ohnehin tust.',
       3: 'Erinnere dich heute kurz daran, warum du sie dir vorgenommen hast.',
       4: 'Leg dir einen Zettel dazu an eine Stelle, an der du ihn heute siehst.',
       5: 'Gönn dir eine Kleinigkeit, wenn du sie heute abgehakt hast.',

@@ -23,6 +23,7 @@ export const insightFeed = {
     title: 'AI wording',
     description:
       'To word insights and prompts, our server gets statistics, mood scores, built-in tags and a random ID, but never anything you type.',
+    sectionTitle: 'Privacy',
   },
   support: {
     title: 'It’s been a hard few days',

@@ -30,22 +30,37 @@ export const insightTemplates = {
   topScore_one: 'Your highest score was a {{score}}, on {{count}} day.',
   topScore_other: 'Your highest score was a {{score}}, on {{count}} days.',
   sameScore: 'It was the same every time.',
+  notCausal: 'It doesn’t mean the habit is the cause.',
   coaching: {
-    linked_habit: 'Your mood has averaged {{difference}} on days you completed “{{name}}”.',
-    continue_habit:
-      'You’re in a good rhythm with “{{name}}”: {{doneCount}} out of {{scheduledCount}} times in the last seven days.',
-    plan_habit:
-      'You made time for “{{name}}” {{doneCount}} out of {{scheduledCount}} times in the last seven days.',
-    start_habit: 'Today is a fresh start for “{{name}}”.',
-    gentle_habit: 'The last few days look heavy, so be gentle with yourself about “{{name}}”.',
+    linked_habit: {
+      1: 'Your mood has averaged {{difference}} on days you completed “{{name}}”.',
+    },
+    gentle_habit: {
+      1: 'The last few days look heavy. Keeping up “{{name}}” is one small way to look after yourself.',
+    },
+    continue_habit: {
+      1: 'You’re in a good rhythm with “{{name}}”: {{doneCount}} out of {{scheduledCount}} times in the last seven days.',
+      2: '“{{name}}” is going well, at {{doneCount}} of {{scheduledCount}} planned days over the past week.',
+      3: 'You kept up “{{name}}” on {{doneCount}} of the last seven days.',
+    },
+    plan_habit: {
+      1: 'You checked off “{{name}}” {{doneCount}} times in the last seven days.',
+      2: 'You managed “{{name}}” {{doneCount}} times over the past week, and that’s something to build on.',
+      3: '“{{name}}” was part of {{doneCount}} of the last seven days.',
+    },
+    start_habit: {
+      1: '“{{name}}” is on your list.',
+      2: 'Here’s a new chance for “{{name}}”.',
+      3: 'Coming up: “{{name}}”.',
+    },
   },
   tips: {
     habit: {
-      1: 'Pick a time for it today that feels easy.',
-      2: 'Today, pair it with something you already do, like a meal.',
+      1: 'Pick an easy moment for it today.',
+      2: 'Today, pair it with something you already do.',
       3: 'Take a moment today to remember why you chose it.',
       4: 'Leave yourself a note about it where you’ll see it today.',
-      5: 'Plan a small treat for when you’ve checked it off today.',
+      5: 'Plan something nice for when you’ve checked it off today.',
       6: 'If you need anything for it today, get that ready now.',
       7: 'Think of one thing that could get in the way today, and a way around it.',
       8: 'When you check it off today, pause and notice how you feel.',

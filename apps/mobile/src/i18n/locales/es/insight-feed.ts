@@ -25,6 +25,7 @@ export const insightFeed: Translation['insightFeed'] = {
     title: 'Redacción con IA',
     description:
       'Para redactar hallazgos y preguntas, nuestro servidor recibe estadísticas, puntuaciones de ánimo, etiquetas predefinidas y un ID aleatorio, pero nunca lo que escribes.',
+    sectionTitle: 'Privacidad',
   },
   support: {
     title: 'Han sido días difíciles',

@@ -33,21 +33,34 @@ export const insightTemplates: Translation['insightTemplates'] = {
   topScore_one: 'Tu puntuación más alta fue un {{score}}, en {{count}} día.',
   topScore_other: 'Tu puntuación más alta fue un {{score}}, en {{count}} días.',
   sameScore: 'Fue igual todas las veces.',
+  notCausal: 'No significa que el hábito sea la causa.',
   coaching: {
-    linked_habit:
-      'Tu ánimo medio ha sido {{difference}} los días en que cumpliste el hábito «{{name}}».',
-    continue_habit:
-      'Llevas buen ritmo con el hábito «{{name}}»: {{doneCount}} de {{scheduledCount}} veces en los últimos siete días.',
-    plan_habit:
-      'Sacaste tiempo para el hábito «{{name}}» {{doneCount}} de {{scheduledCount}} veces en los últimos siete días.',
-    start_habit: 'Hoy es un buen día para empezar con el hábito «{{name}}».',
-    gentle_habit:
-      'Parece que han sido días difíciles, así que trátate con cariño, también con el hábito «{{name}}».',
+    linked_habit: {
+      1: 'Tu ánimo medio ha sido {{difference}} los días en que cumpliste el hábito «{{name}}».',
+    },
+    gentle_habit: {
+      1: 'Parece que han sido días difíciles. Mantener el hábito «{{name}}» es una pequeña forma de cuidarte.',
+    },
+    continue_habit: {
+      1: 'Llevas buen ritmo con el hábito «{{name}}»: {{doneCount}} de {{scheduledCount}} veces en los últimos siete días.',
+      2: 'El hábito «{{name}}» va bien: {{doneCount}} de {{scheduledCount}} días previstos en la última semana.',
+      3: 'Mantuviste el hábito «{{name}}» en {{doneCount}} de los últimos siete días.',
+    },
+    plan_habit: {
+      1: 'Marcaste el hábito «{{name}}» {{doneCount}} veces en los últimos siete días.',
+      2: 'Cumpliste el hábito «{{name}}» {{doneCount}} veces en la última semana, y es una buena base.',
+      3: 'El hábito «{{name}}» formó parte de {{doneCount}} de tus últimos siete días.',
+    },
+    start_habit: {
+      1: 'El hábito «{{name}}» está en tu lista.',
+      2: 'Tienes una nueva oportunidad para el hábito «{{name}}».',
+      3: 'Es un buen día para el hábito «{{name}}».',
+    },
   },
   tips: {
     habit: {
       1: 'Resérvale hoy una hora que te venga bien.',
-      2: 'Únelo hoy a algo que ya haces, como una comida.',
+      2: 'Únelo hoy a algo que ya haces.',
       3: 'Tómate hoy un momento para recordar por qué lo elegiste.',
       4: 'Déjate una nota donde vayas a verla hoy.',
       5: 'Piensa en un pequeño premio para cuando lo marques hoy.',

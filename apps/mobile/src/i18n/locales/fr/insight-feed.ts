@@ -26,6 +26,7 @@ export const insightFeed: Translation['insightFeed'] = {
     title: 'Rédaction par IA',
     description:
       'Pour rédiger observations et questions, notre serveur reçoit des statistiques, des notes d’humeur, les étiquettes prédéfinies et un identifiant aléatoire, mais jamais ce que vous écrivez.',
+    sectionTitle: 'Confidentialité',
   },
   support: {
     title: 'Ces derniers jours ont été durs',

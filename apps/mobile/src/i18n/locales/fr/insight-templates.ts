@@ -34,21 +34,34 @@ export const insightTemplates: Translation['insightTemplates'] = {
   topScore_one: 'Votre meilleure note, {{score}}, a été atteinte {{count}} fois.',
   topScore_other: 'Votre meilleure note, {{score}}, est revenue {{count}} fois.',
   sameScore: 'Elle était la même à chaque fois.',
+  notCausal: 'Cela ne veut pas dire que l’habitude en est la cause.',
   coaching: {
-    linked_habit:
-      'Votre humeur a été en moyenne {{difference}} les jours où vous avez suivi l’habitude « {{name}} ».',
-    continue_habit:
-      'Vous tenez un bon rythme avec l’habitude « {{name}} » : {{doneCount}} fois sur {{scheduledCount}} ces sept derniers jours.',
-    plan_habit:
-      'Vous avez trouvé du temps pour l’habitude « {{name}} » {{doneCount}} fois sur {{scheduledCount}} ces sept derniers jours.',
-    start_habit: 'C’est un bon jour pour vous mettre à l’habitude « {{name}} ».',
-    gentle_habit:
-      'Ces derniers jours semblent lourds : abordez l’habitude « {{name}} » avec douceur.',
+    linked_habit: {
+      1: 'Votre humeur a été en moyenne {{difference}} les jours où vous avez suivi l’habitude « {{name}} ».',
+    },
+    gentle_habit: {
+      1: 'Ces derniers jours semblent lourds. Garder l’habitude « {{name}} » est une petite façon de prendre soin de vous.',
+    },
+    continue_habit: {
+      1: 'Vous tenez un bon rythme avec l’habitude « {{name}} » : {{doneCount}} fois sur {{scheduledCount}} ces sept derniers jours.',
+      2: 'L’habitude « {{name}} » tient bon : {{doneCount}} jours sur les {{scheduledCount}} prévus depuis une semaine.',
+      3: 'Vous avez gardé l’habitude « {{name}} » {{doneCount}} jours sur les sept derniers.',
+    },
+    plan_habit: {
+      1: 'Vous avez coché l’habitude « {{name}} » {{doneCount}} fois ces sept derniers jours.',
+      2: 'Vous avez suivi l’habitude « {{name}} » {{doneCount}} fois en une semaine, c’est une bonne base.',
+      3: 'L’habitude « {{name}} » a fait partie de {{doneCount}} de vos sept derniers jours.',
+    },
+    start_habit: {
+      1: 'L’habitude « {{name}} » est sur votre liste.',
+      2: 'Voici une nouvelle occasion pour l’habitude « {{name}} ».',
+      3: 'C’est un bon jour pour l’habitude « {{name}} ».',
+    },
   },
   tips: {
     habit: {
       1: 'Réservez-lui aujourd’hui un moment qui vous arrange.',
-      2: 'Aujourd’hui, associez-la à ce que vous faites déjà, comme un repas.',
+      2: 'Aujourd’hui, associez-la à une chose que vous faites déjà.',
       3: 'Prenez un instant aujourd’hui pour vous rappeler pourquoi vous l’avez choisie.',
       4: 'Laissez-vous un petit mot là où vous le verrez aujourd’hui.',
       5: 'Prévoyez un petit plaisir une fois qu’elle sera cochée aujourd’hui.',

@@ -25,6 +25,7 @@ export const insightFeed: TranslationWithoutSingular['insightFeed'] = {
     title: 'AIによる文章',
     description:
       '気づきや質問の文章を作るため、統計、気分のスコア、標準のタグ、ランダムなIDを当アプリのサーバーに送りますが、入力した内容は一切送りません。',
+    sectionTitle: 'プライバシー',
   },
   support: {
     title: 'つらい日が続いていますね',

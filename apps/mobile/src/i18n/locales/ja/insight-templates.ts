@@ -29,20 +29,34 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
   summary: '記録した{{dayCount}}日間の気分は、5段階で平均{{average}}でした。',
   topScore_other: '最高は{{score}}で、{{count}}日ありました。',
   sameScore: '毎回同じ気分でした。',
+  notCausal: 'この習慣が原因だという意味ではありません。',
   coaching: {
-    linked_habit: '習慣「{{name}}」ができた日は、気分が平均で{{difference}}なっています。',
-    continue_habit:
-      '習慣「{{name}}」はいいリズムです。この7日間で{{scheduledCount}}回中{{doneCount}}回できました。',
-    plan_habit:
-      'この7日間、習慣「{{name}}」に{{scheduledCount}}回中{{doneCount}}回、時間をつくれました。',
-    start_habit: '習慣「{{name}}」を新たな気持ちで始めてみませんか。',
-    gentle_habit:
-      'ここ数日は大変だったようですね。習慣「{{name}}」にも、自分をいたわりながら向き合いましょう。',
+    linked_habit: {
+      1: '習慣「{{name}}」ができた日は、気分が平均で{{difference}}なっています。',
+    },
+    gentle_habit: {
+      1: 'ここ数日は大変だったようですね。習慣「{{name}}」を続けることも、自分をいたわる小さな方法です。',
+    },
+    continue_habit: {
+      1: '習慣「{{name}}」はいいリズムです。この7日間で{{scheduledCount}}回中{{doneCount}}回できました。',
+      2: '習慣「{{name}}」は順調です。この1週間、予定した{{scheduledCount}}日のうち{{doneCount}}日できました。',
+      3: 'この7日間のうち{{doneCount}}日、習慣「{{name}}」を続けられました。',
+    },
+    plan_habit: {
+      1: 'この7日間で、習慣「{{name}}」に{{doneCount}}回チェックを付けました。',
+      2: 'この1週間で習慣「{{name}}」が{{doneCount}}回できました。いい土台です。',
+      3: 'この7日間のうち{{doneCount}}日は、習慣「{{name}}」ができた日でした。',
+    },
+    start_habit: {
+      1: '習慣「{{name}}」がリストにあります。',
+      2: '習慣「{{name}}」に取り組む、新しいチャンスです。',
+      3: '習慣「{{name}}」にちょうどいい日です。',
+    },
   },
   tips: {
     habit: {
       1: '今日は無理のない時間をひとつ決めてみましょう。',
-      2: '今日は食事など、いつもすることとセットにしてみましょう。',
+      2: '今日はいつもすることとセットにしてみましょう。',
       3: '今日は、この習慣を選んだ理由を少し思い出してみましょう。',
       4: '今日、目につく場所にメモを置いてみましょう。',
       5: '今日できたときの小さなごほうびを決めておきましょう。',

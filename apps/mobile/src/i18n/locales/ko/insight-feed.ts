@@ -25,6 +25,7 @@ export const insightFeed: TranslationWithoutSingular['insightFeed'] = {
     title: 'AI 문장',
     description:
       '인사이트와 질문을 쓰기 위해 통계, 기분 점수, 기본 태그, 무작위 ID만 저희 서버로 보내고, 직접 입력한 내용은 보내지 않아요.',
+    sectionTitle: '개인정보 보호',
   },
   support: {
     title: '힘든 며칠이었네요',

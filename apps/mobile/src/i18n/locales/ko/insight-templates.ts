@@ -30,19 +30,34 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
   summary: '{{dayCount}}일 동안 기록한 기분은 5점 만점에 평균 {{average}}점이었어요.',
   topScore_other: '가장 높은 점수인 {{score}}점을 {{count}}일 기록했어요.',
   sameScore: '매번 같은 점수였어요.',
+  notCausal: '이 습관이 원인이라는 뜻은 아니에요.',
   coaching: {
-    linked_habit: '‘{{name}}’ 습관을 실천한 날에는 기분이 평균 {{difference}}.',
-    continue_habit:
-      '‘{{name}}’ 습관을 잘 이어 가고 있어요. 지난 7일 동안 {{scheduledCount}}번 중 {{doneCount}}번 실천했어요.',
-    plan_habit:
-      '지난 7일 동안 ‘{{name}}’ 습관에 {{scheduledCount}}번 중 {{doneCount}}번 시간을 냈어요.',
-    start_habit: '‘{{name}}’ 습관을 새롭게 시작하기 좋은 날이에요.',
-    gentle_habit: '요 며칠 힘들었던 것 같아요. ‘{{name}}’ 습관도 편안한 마음으로 대해 주세요.',
+    linked_habit: {
+      1: '‘{{name}}’ 습관을 실천한 날에는 기분이 평균 {{difference}}.',
+    },
+    gentle_habit: {
+      1: '요 며칠 힘들었던 것 같아요. ‘{{name}}’ 습관을 이어 가는 것도 나를 돌보는 작은 방법이에요.',
+    },
+    continue_habit: {
+      1: '‘{{name}}’ 습관을 잘 이어 가고 있어요. 지난 7일 동안 {{scheduledCount}}번 중 {{doneCount}}번 실천했어요.',
+      2: '‘{{name}}’ 습관이 순조로워요. 최근 일주일 동안 계획한 {{scheduledCount}}일 중 {{doneCount}}일을 지켰어요.',
+      3: '지난 7일 중 {{doneCount}}일 동안 ‘{{name}}’ 습관을 꾸준히 지켰어요.',
+    },
+    plan_habit: {
+      1: '지난 7일 동안 ‘{{name}}’ 습관을 {{doneCount}}번 체크했어요.',
+      2: '최근 일주일 동안 ‘{{name}}’ 습관을 {{doneCount}}번 실천했어요. 좋은 발판이에요.',
+      3: '지난 7일 중 {{doneCount}}일을 ‘{{name}}’ 습관과 함께했어요.',
+    },
+    start_habit: {
+      1: '목록에 ‘{{name}}’ 습관이 있어요.',
+      2: '‘{{name}}’ 습관을 실천할 새로운 기회예요.',
+      3: '‘{{name}}’ 습관을 실천하기 좋은 날이에요.',
+    },
   },
   tips: {
     habit: {
       1: '오늘 언제 하면 편할지 시간을 정해 보세요.',
-      2: '오늘은 식사처럼 늘 하는 일에 이어서 해 보세요.',
+      2: '오늘은 늘 하는 일에 이어서 해 보세요.',
       3: '오늘 잠깐, 이 습관을 고른 이유를 떠올려 보세요.',
       4: '오늘 눈에 잘 띄는 곳에 메모를 남겨 보세요.',
       5: '오늘 실천한 뒤 나에게 줄 작은 선물을 정해 보세요.',

@@ -25,6 +25,7 @@ export const insightFeed: Translation['insightFeed'] = {
     title: 'Textos com IA',
     description:
       'Para redigir descobertas e perguntas, nosso servidor recebe estatísticas, notas de humor, etiquetas padrão e um ID aleatório, mas nunca o que você digita.',
+    sectionTitle: 'Privacidade',
   },
   support: {
     title: 'Têm sido dias difíceis',

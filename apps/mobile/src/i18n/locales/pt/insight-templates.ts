@@ -33,21 +33,34 @@ export const insightTemplates: Translation['insightTemplates'] = {
   topScore_one: 'Sua nota mais alta foi {{score}}, em {{count}} dia.',
   topScore_other: 'Sua nota mais alta foi {{score}}, em {{count}} dias.',
   sameScore: 'Foi igual todas as vezes.',
+  notCausal: 'Isso não quer dizer que o hábito seja a causa.',
   coaching: {
-    linked_habit:
-      'Seu humor médio foi {{difference}} nos dias em que você cumpriu o hábito “{{name}}”.',
-    continue_habit:
-      'Você está em um bom ritmo com o hábito “{{name}}”: {{doneCount}} de {{scheduledCount}} vezes nos últimos sete dias.',
-    plan_habit:
-      'Você achou tempo para o hábito “{{name}}” {{doneCount}} de {{scheduledCount}} vezes nos últimos sete dias.',
-    start_habit: 'Hoje é um bom dia para começar o hábito “{{name}}”.',
-    gentle_habit:
-      'Os últimos dias parecem ter sido pesados, então encare o hábito “{{name}}” com gentileza.',
+    linked_habit: {
+      1: 'Seu humor médio foi {{difference}} nos dias em que você cumpriu o hábito “{{name}}”.',
+    },
+    gentle_habit: {
+      1: 'Os últimos dias parecem ter sido pesados. Manter o hábito “{{name}}” é um pequeno jeito de se cuidar.',
+    },
+    continue_habit: {
+      1: 'Você está em um bom ritmo com o hábito “{{name}}”: {{doneCount}} de {{scheduledCount}} vezes nos últimos sete dias.',
+      2: 'O hábito “{{name}}” vai bem: {{doneCount}} de {{scheduledCount}} dias planejados na última semana.',
+      3: 'Você manteve o hábito “{{name}}” em {{doneCount}} dos últimos sete dias.',
+    },
+    plan_habit: {
+      1: 'Você marcou o hábito “{{name}}” {{doneCount}} vezes nos últimos sete dias.',
+      2: 'Você cumpriu o hábito “{{name}}” {{doneCount}} vezes na última semana, e isso já é uma boa base.',
+      3: 'O hábito “{{name}}” fez parte de {{doneCount}} dos seus últimos sete dias.',
+    },
+    start_habit: {
+      1: 'O hábito “{{name}}” está na sua lista.',
+      2: 'Aí está uma nova chance para o hábito “{{name}}”.',
+      3: 'É um bom dia para o hábito “{{name}}”.',
+    },
   },
   tips: {
     habit: {
       1: 'Escolha para ele um horário tranquilo hoje.',
-      2: 'Hoje, junte-o a algo que você já faz, como uma refeição.',
+      2: 'Hoje, junte-o a algo que você já faz.',
       3: 'Tire um momento hoje para lembrar por que você o escolheu.',
       4: 'Deixe um bilhete sobre ele em um lugar à vista hoje.',
       5: 'Planeje um pequeno agrado para depois de marcá-lo hoje.',

@@ -24,6 +24,7 @@ export const insightFeed: TranslationWithoutSingular['insightFeed'] = {
     title: 'AI 措辞',
     description:
       '为了撰写洞察和日记提示，我们的服务器会收到统计数据、心情分数、内置标签和一个随机 ID，但绝不会收到你输入的内容。',
+    sectionTitle: '隐私',
   },
   support: {
     title: '这几天很不容易',

@@ -26,19 +26,34 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
   summary: '在{{dayCount}}次记录中，你的心情平均为{{average}}分（满分5分）。',
   topScore_other: '最高是{{score}}分，共有{{count}}天。',
   sameScore: '每次的分数都一样。',
+  notCausal: '这并不表示这个习惯就是原因。',
   coaching: {
-    linked_habit: '在完成习惯“{{name}}”的日子，你的心情平均{{difference}}。',
-    continue_habit:
-      '习惯“{{name}}”的节奏不错：过去七天，{{scheduledCount}}次里完成了{{doneCount}}次。',
-    plan_habit:
-      '过去七天，你为习惯“{{name}}”抽出了时间，{{scheduledCount}}次里完成了{{doneCount}}次。',
-    start_habit: '现在正适合给习惯“{{name}}”一个新的开始。',
-    gentle_habit: '这几天似乎不太好过，面对习惯“{{name}}”时，也对自己温柔一点。',
+    linked_habit: {
+      1: '在完成习惯“{{name}}”的日子，你的心情平均{{difference}}。',
+    },
+    gentle_habit: {
+      1: '这几天似乎不太好过。保持习惯“{{name}}”，也是照顾自己的一个小办法。',
+    },
+    continue_habit: {
+      1: '习惯“{{name}}”的节奏不错：过去七天，{{scheduledCount}}次里完成了{{doneCount}}次。',
+      2: '习惯“{{name}}”进展顺利：最近一周计划了{{scheduledCount}}天，完成了{{doneCount}}天。',
+      3: '过去七天里，你有{{doneCount}}天坚持了习惯“{{name}}”。',
+    },
+    plan_habit: {
+      1: '过去七天，你为习惯“{{name}}”打了{{doneCount}}次勾。',
+      2: '最近一周，习惯“{{name}}”完成了{{doneCount}}次，这是个不错的基础。',
+      3: '过去七天里，有{{doneCount}}天做到了习惯“{{name}}”。',
+    },
+    start_habit: {
+      1: '习惯“{{name}}”在你的清单上。',
+      2: '习惯“{{name}}”又有一次新的机会。',
+      3: '这是个适合完成习惯“{{name}}”的日子。',
+    },
   },
   tips: {
     habit: {
       1: '今天给它挑一个轻松的时间吧。',
-      2: '今天试着把它和吃饭这类本来就会做的事连在一起。',
+      2: '今天试着把它和本来就会做的事连在一起。',
       3: '今天花一点时间，想想当初为什么选了它。',
       4: '今天在显眼的地方给自己留张便条吧。',
       5: '想好一个小奖励，今天完成后送给自己。',
