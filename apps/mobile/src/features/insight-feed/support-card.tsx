@@ -14,12 +14,17 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 /** Renders the card after very low days, and `fallback` otherwise. */
-export function SupportCard({ fallback }: { fallback: ReactNode }): ReactNode {
+export function SupportCard({ fallback }: { fallback?: ReactNode }): ReactNode {
   const isVisible = useFocusedQuery(observeSupportCardVisibility, useToday());
   if (isVisible === undefined) {
     return null;
   }
   return isVisible ? <SupportCardContent /> : fallback;
+}
+
+/** Renders `children` only while there is no support card. */
+export function HiddenBySupportCard({ children }: { children: ReactNode }): ReactNode {
+  return useFocusedQuery(observeSupportCardVisibility, useToday()) === false && children;
 }
 
 function SupportCardContent(): ReactNode {
