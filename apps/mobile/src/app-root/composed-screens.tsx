@@ -10,7 +10,7 @@ import { HealthSection } from '../features/health/health-section';
 import { AiSection } from '../features/insight-feed/ai-section';
 import { InsightCards } from '../features/insight-feed/insight-cards';
 import { LatestInsight } from '../features/insight-feed/latest-insight';
-import { SupportCard } from '../features/insight-feed/support-card';
+import { HiddenBySupportCard, SupportCard } from '../features/insight-feed/support-card';
 import { InsightsScreen } from '../features/insights/insights-screen';
 import { MonthlyReportSection } from '../features/monthly-report/monthly-report-section';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
@@ -36,11 +36,12 @@ export function ComposedOnboardingScreen(): ReactNode {
 export function ComposedTodayScreen(): ReactNode {
   return (
     <TodayScreen
+      notice={<SupportCard />}
       footer={
-        <>
+        <HiddenBySupportCard>
           <BackupReminderCard />
-          <SupportCard fallback={<AdSlot />} />
-        </>
+          <AdSlot />
+        </HiddenBySupportCard>
       }
     />
   );

@@ -15,7 +15,14 @@ import { HabitChecklist } from './habit-checklist';
 import { JournalCard } from './journal-card';
 import { useCheckInDraft } from './use-check-in-draft';
 
-export function TodayScreen({ footer }: { footer: ReactNode }): ReactNode {
+interface TodayScreenProps {
+  /** Shown above the check-in. */
+  notice: ReactNode;
+  /** Shown last in the scroll. */
+  footer: ReactNode;
+}
+
+export function TodayScreen({ notice, footer }: TodayScreenProps): ReactNode {
   const { t } = useTranslation();
   const { reminderScheduler } = useServices();
   const navigation = useAppNavigation();
@@ -40,6 +47,7 @@ export function TodayScreen({ footer }: { footer: ReactNode }): ReactNode {
   return (
     <ScrollScreen>
       <DayHeader date={date} onSelectDate={selectDate} />
+      {notice}
       <Column key={date} gap="lg">
         <CheckInCard date={date} {...draftState} />
         <HabitChecklist date={date} />
