@@ -1,8 +1,18 @@
-import type { LocalDate } from '@mood-habit-journal/domain';
+import {
+  type DateRange,
+  type HealthTimeZone,
+  type LocalDate,
+  resolveHealthTimeZone,
+} from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { Database } from './database';
-import { type DeviceValue, fetchDeviceValue, prepareSaveDeviceValue } from './device-values';
+import {
+  type DeviceValue,
+  fetchDeviceValue,
+  prepareSaveDeviceValue,
+  saveDeviceValue,
+} from './device-values';
 import { fetchStoredHealthRange } from './health-days';
 import { deviceValueTable } from './models/device-value-table';
 import { healthDayTable } from './models/health-day-table';
@@ -25,6 +35,11 @@ const HEALTH_PROBLEM: DeviceValue<HealthProblem | null> = {
   defaultValue: null,
 };
 
+const HEALTH_TIME_ZONE: DeviceValue<HealthTimeZone | null> = {
+  key: 'healthTimeZone',
+  defaultValue: null,
+};
+
 export function saveHealthConnection(
   database: Database,
   { healthEnabled, problem }: { healthEnabled: boolean; problem?: HealthProblem },
@@ -33,6 +48,19 @@ export function saveHealthConnection(
     prepareSave(database, settingsTable, { ...(await fetchSettings(database)), healthEnabled }),
     prepareSaveDeviceValue(database, HEALTH_PROBLEM, problem ?? null),
   ]);
+}
+
+export async function updateHealthTimeZone(
+  database: Database,
+  now: Date,
+  storedRange: DateRange | null,
+): Promise<HealthTimeZone> {
+  const previous = await fetchDeviceValue(database, HEALTH_TIME_ZONE);
+  const timeZone = resolveHealthTimeZone(previous, now.getTimezoneOffset(), storedRange);
+  if (timeZone !== previous) {
+    await saveDeviceValue(database, HEALTH_TIME_ZONE, timeZone);
+  }
+  return timeZone;
 }
 
 export function observeHealthStatus(database: Database): Observable<HealthStatus> {

@@ -152,6 +152,19 @@ describe('syncing', () => {
     expect(app.healthSource.readRanges).toEqual([{ start: '2026-12-07', end: '2027-01-07' }]);
   });
 
+  it('keeps past days unchanged after a change of time zone', async () => {
+    const app = await renderConnectedSettings();
+    app.healthSource.addDay({ date: STORED_DAY.date, steps: 100, sleepMinutes: 100 });
+    const nowAbroad = app.clock.getNow();
+    const homeOffsetMinutes = nowAbroad.getTimezoneOffset();
+    jest.spyOn(nowAbroad, 'getTimezoneOffset').mockReturnValue(homeOffsetMinutes + 600);
+    jest.spyOn(app.clock, 'getNow').mockReturnValue(nowAbroad);
+
+    await resumeApp(app);
+
+    expect(await fetchHealthDays(app.database, ALL_DATES)).toContainEqual(STORED_DAY);
+  });
+
   it('fills a gap of more than 30 days', async () => {
     const app = await renderConnectedSettings({ records: {} });
     app.healthSource.addDay({ date: '2027-01-20', steps: 5000 });

@@ -9,7 +9,7 @@ import {
   toLocalDate,
 } from '@mood-habit-journal/domain';
 import type { Database } from '../../database/database';
-import { saveHealthConnection } from '../../database/health-connection';
+import { saveHealthConnection, updateHealthTimeZone } from '../../database/health-connection';
 import { fetchStoredHealthRange, saveHealthDays } from '../../database/health-days';
 import type { HealthSource } from '../../services/health-source';
 
@@ -59,10 +59,12 @@ export async function syncHealthDays(
   }
   const storedRange = isFullSync ? null : await fetchStoredHealthRange(database);
   const plan = planHealthSync(recentRange, storedRange, earliestMoodDate);
+  const { startDate } = await updateHealthTimeZone(database, now, storedRange);
+  const currentZoneDays = recentDays.filter(({ date }) => startDate === null || date >= startDate);
   await syncRanges(plan.catchUpRanges);
   // Storing the recent days after an incomplete catch-up would hide the gap from the next sync.
   if (!signal.aborted) {
-    await saveHealthDays(database, recentRange, recentDays);
+    await saveHealthDays(database, recentRange, currentZoneDays);
     await syncRanges(plan.backfillRanges);
   }
 }
