@@ -8,7 +8,14 @@ export function BrowserTimePicker(props: TimePickerProps): ReactElement {
       type="time"
       aria-label={props.accessibilityLabel}
       defaultValue={props.time}
-      style={{ colorScheme: props.colorScheme, font: '28px system-ui', padding: 8 }}
+      style={{
+        colorScheme: props.colorScheme,
+        font: '22px system-ui',
+        padding: 8,
+        marginBottom: 16,
+        border: '1px solid',
+        borderRadius: 12,
+      }}
       onChange={({ target }) => {
         // The value is empty while a field is incomplete.
         if (target.value) {

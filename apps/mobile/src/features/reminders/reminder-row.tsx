@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
-import X from 'lucide-react-native/icons/x';
+import Check from 'lucide-react-native/icons/check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -54,12 +55,16 @@ export function ReminderRow({
             </Text>
           </View>
         </Touchable>
-        <IconButton
-          icon={X}
-          color="textSecondary"
-          label={t('reminders.remove', { time: formattedTime })}
-          onPress={onRemove}
-        />
+        {isEditing ? (
+          <IconButton icon={Check} label={t('app.done')} onPress={onEditEnd} />
+        ) : (
+          <IconButton
+            icon={Trash2}
+            color="textSecondary"
+            label={t('reminders.remove', { time: formattedTime })}
+            onPress={onRemove}
+          />
+        )}
       </Row>
       {isEditing && (
         <View style={styles.picker}>

@@ -70,8 +70,7 @@ describe('reminder times', () => {
     await pressButton('Reminder at 8:00 AM');
     await enterText('Reminder time', '21:00');
 
-    await pressButton('Habits');
-    await pressButton('Settings');
+    await pressButton('Done');
 
     expect(screen.getAllByRole('button', { name: /^Reminder at/ })).toHaveLength(1);
   });
@@ -87,9 +86,9 @@ describe('reminder times', () => {
   it.each([
     ['adding', () => pressButton('Add a daily reminder')],
     ['changing', () => enterText('Reminder time', '07:00')],
-    ['removing', () => pressButton('Remove the reminder at 8:00 AM')],
+    ['removing', () => pressButton('Remove the reminder at 9:00 PM')],
   ])('reports a read-only database on %s a reminder', async (_title, performAction) => {
-    const { connection } = await renderSettings(['08:00']);
+    const { connection } = await renderSettings(['08:00', '21:00']);
     await pressButton('Reminder at 8:00 AM');
     setReadOnly(connection, true);
 
