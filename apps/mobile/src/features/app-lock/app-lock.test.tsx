@@ -1,6 +1,7 @@
 import { buildJournalEntry } from '@mood-habit-journal/domain/testing';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
+import { BACKUP_V1_DATA } from '../../../test/backup-fixture';
 import { createDeferred } from '../../../test/deferred';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
@@ -12,6 +13,7 @@ import {
   resumeApp,
   setSwitch,
 } from '../../../test/user-actions';
+import { restoreUserData } from '../../database/user-data';
 import type { AuthenticationResult } from '../../services/device-authenticator';
 
 const LOCKED_TITLE = 'Your journal is locked';
@@ -174,6 +176,40 @@ describe('the lock', () => {
     await resumeApp(app);
 
     expect(dismiss).toHaveBeenCalled();
+  });
+
+  it('stays on after a restore', async () => {
+    const app = await renderAppWithLock();
+    await flushUpdates(() => restoreUserData(app.database, BACKUP_V1_DATA, app.clock.getNow()));
+
+    await resumeApp(app);
+
+    expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['share sheet', 'shareFile', /Create a backup/],
+    ['file picker', 'pickDocument', /Restore a backup/],
+  ] as const)('ignores the %s', async (_title, methodName, buttonName) => {
+    const app = await renderAppWithLock();
+    jest.spyOn(app.documentService, methodName).mockReturnValue(createDeferred<never>().promise);
+    await pressButton(buttonName);
+    await waitFor(() => expect(app.documentService[methodName]).toHaveBeenCalled());
+
+    await resumeApp(app);
+
+    expect(queryLockSwitch()).toBeOnTheScreen();
+  });
+
+  it('applies again after a share sheet that failed', async () => {
+    const app = await renderAppWithLock();
+    app.documentService.shareError = new Error('No space left on device');
+    await pressButton(/Create a backup/);
+    await screen.findByText(/The file couldn’t be created/);
+
+    await resumeApp(app);
+
+    expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
   });
 
   it('ignores the notification permission prompt', async () => {

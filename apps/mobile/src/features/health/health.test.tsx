@@ -8,6 +8,7 @@ import { createDeferred } from '../../../test/deferred';
 import type { Database } from '../../database/database';
 import { fetchHealthDays } from '../../database/health-days';
 import { saveMoodEntry } from '../../database/mood-entries';
+import { deleteAllData } from '../../database/user-data';
 
 const ALL_DATES = { start: '2000-01-01', end: '2099-12-31' };
 const STORED_DAY = { date: '2027-01-04', steps: 4000, sleepMinutes: 400, syncedAt: 1 };
@@ -211,13 +212,16 @@ describe('syncing', () => {
     expect(screen.getByText(/isn’t connected on this phone yet/)).toBeOnTheScreen();
   });
 
-  it('discards samples that arrive after the days were removed', async () => {
+  it.each([
+    ['disconnecting', () => setSwitch('Apple Health', false)],
+    ['Delete all', (database: Database) => flushUpdates(() => deleteAllData(database))],
+  ])('discards samples that arrive after %s', async (_title, removeDays) => {
     const app = await renderConnectedSettings();
     const samples = await app.healthSource.readSamples(ALL_DATES);
     const pendingRead = createDeferred<typeof samples>();
     jest.spyOn(app.healthSource, 'readSamples').mockReturnValue(pendingRead.promise);
     await resumeApp(app);
-    await setSwitch('Apple Health', false);
+    await removeDays(app.database);
 
     await flushUpdates(() => pendingRead.resolve(samples));
 

@@ -45,7 +45,7 @@ export async function syncHealthDays(
     }
   }
 
-  // `healthEnabled` can come from another phone, and a query before the request crashes the app.
+  // The phone's own backup restores `healthEnabled`, and a query before the request can crash.
   if (!healthSource.isAvailable || !(await healthSource.hasRequestedAccess())) {
     return saveHealthConnection(database, { healthEnabled: false, problem: 'notRequested' });
   }

@@ -187,6 +187,15 @@ describe('a tap on a reminder', () => {
     expect(screen.queryByText('Deutsch', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
+  it('selects today if an earlier day was selected', async () => {
+    const { reminderScheduler } = await renderAppWithReminder();
+    await pressButton('Previous day');
+
+    await flushUpdates(() => reminderScheduler.emitTap());
+
+    expect(screen.getByText('How are you today?')).toBeOnTheScreen();
+  });
+
   it('opens Today a second time', async () => {
     const { reminderScheduler } = await renderAppWithReminder();
     await flushUpdates(() => reminderScheduler.emitTap());
