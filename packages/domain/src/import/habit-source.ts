@@ -1,8 +1,9 @@
-import type { Habit, HabitLog } from '../habit';
+import type { HabitLog } from '../habit';
 import { DAYS_PER_WEEK, getWeekday, type LocalDate, type Weekday, WEEKDAYS } from '../local-date';
 import { findDateRange } from './diary-dates';
 import { groupBy } from './group-by';
 import type { ImportedDiary, ImportedHabit, ImportedMoodEntry } from './imported-diary';
+import type { MatchedActivity } from './match-activities';
 
 /** The history of a Loop habit, or of an activity that becomes a habit. */
 export interface HabitSource extends ImportedHabit {
@@ -11,7 +12,18 @@ export interface HabitSource extends ImportedHabit {
   trackedUntil: LocalDate | null;
 }
 
-export function listHabitSources({ habits, habitLogs }: ImportedDiary): HabitSource[] {
+export function listHabitSources(
+  diary: ImportedDiary,
+  activities: MatchedActivity[],
+): HabitSource[] {
+  const habitActivities = activities.filter(({ kind }) => kind === 'habit');
+  return [
+    ...listFileHabits(diary),
+    ...habitActivities.map((activity) => convertActivityToHabit(activity, diary.moodEntries)),
+  ];
+}
+
+function listFileHabits({ habits, habitLogs }: ImportedDiary): HabitSource[] {
   const logsByHabitId = groupBy(habitLogs, ({ habitId }) => habitId);
   const fileRange = findDateRange(habitLogs);
   return habits.map((habit) => {
@@ -22,8 +34,8 @@ export function listHabitSources({ habits, habitLogs }: ImportedDiary): HabitSou
 }
 
 /** Returns a daily habit with one log for each check-in since the activity's first use. */
-export function convertActivityToHabit(
-  { id, name }: Pick<Habit, 'id' | 'name'>,
+function convertActivityToHabit(
+  { id, name }: MatchedActivity,
   moodEntries: ImportedMoodEntry[],
 ): HabitSource {
   const logs: HabitLog[] = [];

@@ -1,5 +1,10 @@
 import { mergeWithDefaultTags, type MoodTag } from '../mood';
-import { ACTIVITY_KINDS, type ActivityKind, type ImportContext } from './import-context';
+import {
+  ACTIVITY_KINDS,
+  type ActivityKind,
+  type ImportChoices,
+  type ImportContext,
+} from './import-context';
 import type { ImportedActivity } from './imported-diary';
 import { deriveRecordId, toNameKey } from './record-name';
 
@@ -9,7 +14,8 @@ export interface MatchedActivity {
   name: string;
   dayCount: number;
   existingTag: MoodTag | null;
-  defaultKind: ActivityKind;
+  /** The user's choice, or the default. */
+  kind: ActivityKind;
   /** An existing tag keeps its kind, so the other tag kind is not available for it. */
   availableKinds: ActivityKind[];
 }
@@ -17,6 +23,7 @@ export interface MatchedActivity {
 /** Finds the stored or default tag of each activity: by the id of an earlier import, else by name. */
 export function matchActivities(
   activities: ImportedActivity[],
+  { kindsByActivityName }: ImportChoices,
   { existingRecords, getTagLabel }: ImportContext,
 ): MatchedActivity[] {
   const tags = mergeWithDefaultTags(existingRecords.moodTags);
@@ -31,12 +38,13 @@ export function matchActivities(
   return activities.map(({ name, kind, dayCount }) => {
     const id = deriveRecordId('activity', name);
     const existingTag = tagsByKey.get(id) ?? tagsByNameKey.get(toNameKey(name)) ?? null;
+    const defaultKind = habitIds.has(id) ? 'habit' : (existingTag?.kind ?? kind);
     return {
       id,
       name,
       dayCount,
       existingTag,
-      defaultKind: habitIds.has(id) ? 'habit' : (existingTag?.kind ?? kind),
+      kind: kindsByActivityName.get(name) ?? defaultKind,
       availableKinds: existingTag ? [existingTag.kind, 'habit'] : [...ACTIVITY_KINDS],
     };
   });

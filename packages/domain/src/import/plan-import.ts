@@ -1,7 +1,7 @@
 import { toLocalDate, toLocalInstant } from '../local-date';
 import type { MoodTag } from '../mood';
 import { removeExistingDates, removeFutureRecords } from './diary-dates';
-import { convertActivityToHabit, listHabitSources } from './habit-source';
+import { listHabitSources } from './habit-source';
 import type { ImportChoices, ImportContext, ImportRecords } from './import-context';
 import type { ImportedDiary } from './imported-diary';
 import { matchActivities } from './match-activities';
@@ -16,17 +16,14 @@ const DEFAULT_MINUTE_OF_DAY = 12 * 60;
  */
 export function planImport(
   fileDiary: ImportedDiary,
-  { kindsByActivityName, weekdaysByHabitId }: ImportChoices,
+  choices: ImportChoices,
   context: ImportContext,
 ): ImportRecords {
   const { existingRecords, now } = context;
   const today = toLocalDate(now);
   const updatedAt = now.getTime();
   const diary = removeFutureRecords(fileDiary, today);
-  const activities = matchActivities(diary.activities, context).map((activity) => ({
-    ...activity,
-    kind: kindsByActivityName.get(activity.name) ?? activity.defaultKind,
-  }));
+  const activities = matchActivities(diary.activities, choices, context);
 
   const newEntries = removeExistingDates(diary.moodEntries, existingRecords.moodEntries);
   const newNotes = removeExistingDates(diary.journalEntries, existingRecords.journalEntries);
@@ -36,12 +33,7 @@ export function planImport(
       .filter(({ kind }) => kind !== 'habit')
       .map(({ name, id, existingTag }) => [name, existingTag?.key ?? id]),
   );
-  const habitSources = [
-    ...listHabitSources(diary),
-    ...activities
-      .filter(({ kind }) => kind === 'habit')
-      .map((activity) => convertActivityToHabit(activity, diary.moodEntries)),
-  ];
+  const habitSources = listHabitSources(diary, activities);
 
   return {
     moodTags: activities.flatMap(({ id, name, kind, existingTag }): MoodTag[] =>
@@ -63,6 +55,6 @@ export function planImport(
       createdAt: toLocalInstant(date, 0, DEFAULT_MINUTE_OF_DAY).getTime(),
       updatedAt,
     })),
-    ...planHabits(habitSources, weekdaysByHabitId, existingRecords, today),
+    ...planHabits(habitSources, choices.weekdaysByHabitId, existingRecords, today),
   };
 }

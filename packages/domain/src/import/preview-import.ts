@@ -1,4 +1,6 @@
-import { type DateRange, toLocalDate, type Weekday } from '../local-date';
+import type { RecordSummary } from '../backup';
+import { FREE_HABIT_LIMIT } from '../habit';
+import { toLocalDate, type Weekday } from '../local-date';
 import {
   findDateRange,
   listDatedRecords,
@@ -6,7 +8,7 @@ import {
   removeFutureRecords,
 } from './diary-dates';
 import { isDailyHabit, listHabitSources, suggestWeekdays } from './habit-source';
-import type { ImportContext } from './import-context';
+import type { ImportChoices, ImportContext } from './import-context';
 import type { ImportedDiary, ImportedHabit, OmissionCounts } from './imported-diary';
 import { matchActivities, type MatchedActivity } from './match-activities';
 import { matchHabits } from './match-habits';
@@ -14,29 +16,37 @@ import { matchHabits } from './match-habits';
 /** A new habit whose frequency, such as 3 times in 7 days, has no equivalent in this app. */
 export interface WeekdayQuestion {
   habit: ImportedHabit;
-  suggestedWeekdays: Weekday[];
+  /** The user's choice, or the suggestion. */
+  weekdays: Weekday[];
 }
 
 export interface ImportPreview {
-  /** Null if no record of the file is dated today or earlier. */
-  range: DateRange | null;
-  additionCounts: Record<'moodDays' | 'journalEntries' | 'habits' | 'doneDays', number>;
+  /** Counts the new records. Its range is that of the whole file, until today. */
+  additions: RecordSummary;
   omissionCounts: OmissionCounts;
   activities: MatchedActivity[];
   weekdayQuestions: WeekdayQuestion[];
+  exceedsFreeHabitLimit: boolean;
 }
 
-/** Describes what `planImport` adds and omits, apart from the activities that become habits. */
-export function previewImport(fileDiary: ImportedDiary, context: ImportContext): ImportPreview {
+/** Describes what `planImport` adds and omits. */
+export function previewImport(
+  fileDiary: ImportedDiary,
+  choices: ImportChoices,
+  context: ImportContext,
+): ImportPreview {
   const { existingRecords, now } = context;
   const today = toLocalDate(now);
   const diary = removeFutureRecords(fileDiary, today);
   const newEntries = removeExistingDates(diary.moodEntries, existingRecords.moodEntries);
   const newNotes = removeExistingDates(diary.journalEntries, existingRecords.journalEntries);
-  const habitMatches = matchHabits(listHabitSources(diary), existingRecords);
+  const activities = matchActivities(diary.activities, choices, context);
+  const habitMatches = matchHabits(listHabitSources(diary, activities), existingRecords);
   const newHabits = habitMatches
     .filter((match) => !match.existingHabit)
     .map(({ source }) => source);
+  const newActiveHabits = newHabits.filter(({ archived }) => !archived);
+  const activeHabits = existingRecords.habits.filter(({ archived }) => !archived);
   // Loop marks days after the export as not due; they hold nothing that the user entered.
   const enteredLogs = fileDiary.habitLogs.filter(({ skipped }) => !skipped);
   const futureDates = listDatedRecords({ ...fileDiary, habitLogs: enteredLogs })
@@ -44,12 +54,12 @@ export function previewImport(fileDiary: ImportedDiary, context: ImportContext):
     .filter((date) => date > today);
 
   return {
-    range: findDateRange(listDatedRecords(diary)),
-    additionCounts: {
-      moodDays: newEntries.length,
-      journalEntries: newNotes.length,
-      habits: newHabits.length,
-      doneDays: habitMatches.reduce((sum, match) => sum + match.newDoneDayCount, 0),
+    additions: {
+      dateRange: findDateRange(listDatedRecords(diary)),
+      moodEntryCount: newEntries.length,
+      journalEntryCount: newNotes.length,
+      habitCount: newHabits.length,
+      doneLogCount: habitMatches.reduce((sum, match) => sum + match.newDoneDayCount, 0),
     },
     omissionCounts: {
       ...diary.omissionCounts,
@@ -57,9 +67,14 @@ export function previewImport(fileDiary: ImportedDiary, context: ImportContext):
       existingJournalDays: diary.journalEntries.length - newNotes.length,
       futureDays: new Set(futureDates).size,
     },
-    activities: matchActivities(diary.activities, context),
-    weekdayQuestions: newHabits
-      .filter((habit) => !habit.archived && !isDailyHabit(habit))
-      .map((habit) => ({ habit, suggestedWeekdays: suggestWeekdays(habit) })),
+    activities,
+    weekdayQuestions: newActiveHabits
+      .filter((habit) => !isDailyHabit(habit))
+      .map((habit) => ({
+        habit,
+        weekdays: choices.weekdaysByHabitId.get(habit.id) ?? suggestWeekdays(habit),
+      })),
+    exceedsFreeHabitLimit:
+      newActiveHabits.length > 0 && activeHabits.length + newActiveHabits.length > FREE_HABIT_LIMIT,
   };
 }
