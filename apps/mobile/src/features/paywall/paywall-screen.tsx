@@ -6,16 +6,17 @@ import { useIsPaid, useServices } from '../../hooks/app-contexts';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { BenefitList } from './benefit-list';
+import { LegalLinks } from './legal-links';
 import { PaywallIllustration } from './paywall-illustration';
 import { PlanPicker } from './plan-picker';
 import { PurchaseButton } from './purchase-button';
 import { StoreUnreachableCard } from './store-unreachable-card';
-import { SubscriptionTerms } from './subscription-terms';
 import { usePlans } from './use-plans';
 import { useRestorePurchases } from './use-restore-purchases';
 
@@ -66,7 +67,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         isPending={restore.isPending}
         onPress={restore.run}
       />
-      <SubscriptionTerms />
+      <Column>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('paywall.renewalTerms')}
+        </Text>
+        <LegalLinks />
+      </Column>
     </ScrollScreen>
   );
 }

@@ -1,12 +1,12 @@
 import type { SubscriptionPlan } from '@mood-habit-journal/domain';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { type Action, useAction } from '../../hooks/use-action';
 import { useShowToast } from '../../ui/toast';
 import { useRefreshEntitlement } from './use-refresh-entitlement';
 
 /** Runs a purchase, and shows a toast for each outcome that unlocks nothing. */
-export function usePurchasePlan(): ReturnType<typeof useAction<[SubscriptionPlan]>> {
+export function usePurchasePlan(): Action<[SubscriptionPlan]> {
   const { t } = useTranslation();
   const { entitlementStore, systemUiTracker } = useServices();
   const refreshEntitlement = useRefreshEntitlement();

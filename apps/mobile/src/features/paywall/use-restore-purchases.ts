@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { type Action, useAction } from '../../hooks/use-action';
 import { useShowToast } from '../../ui/toast';
 import { useRefreshEntitlement } from './use-refresh-entitlement';
 
-export function useRestorePurchases(): ReturnType<typeof useAction<[]>> {
+export function useRestorePurchases(): Action<[]> {
   const { t } = useTranslation();
   const { entitlementStore, systemUiTracker } = useServices();
   const refreshEntitlement = useRefreshEntitlement();

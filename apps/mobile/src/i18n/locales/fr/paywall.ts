@@ -8,8 +8,8 @@ export const paywall: Translation['paywall'] = {
       description: 'Ce qui a accompagné votre humeur la semaine passée',
     },
     coaching: {
-      title: 'Coaching quotidien',
-      description: 'Un petit conseil tiré de vos 7 derniers jours',
+      title: 'Conseil du jour',
+      description: 'Une petite idée tirée de vos 7 derniers jours',
     },
     habits: {
       title: 'Habitudes illimitées',

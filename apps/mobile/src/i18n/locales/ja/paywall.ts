@@ -4,7 +4,7 @@ export const paywall: TranslationWithoutSingular['paywall'] = {
   title: 'Proで、自分をもっと知る',
   benefits: {
     weekly: {
-      title: '毎週の気づき',
+      title: '週ごとの気づき',
       description: '先週の気分に見られた傾向がわかります',
     },
     coaching: {

@@ -8,7 +8,7 @@ export const paywall: TranslationWithoutSingular['paywall'] = {
       description: '지난주 기분과 함께 나타난 패턴',
     },
     coaching: {
-      title: '매일 코칭',
+      title: '데일리 코칭',
       description: '최근 7일 기록에 맞춘 작은 팁 하나',
     },
     habits: {
