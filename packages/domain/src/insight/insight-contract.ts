@@ -10,7 +10,6 @@ export const INSIGHT_TIMEOUT_MS = 15_000;
 export const NAME_PLACEHOLDER = '{habit}';
 
 export const INSIGHT_REQUEST_KINDS = [...INSIGHT_KINDS, 'prompt'] as const;
-export type InsightRequestKind = (typeof INSIGHT_REQUEST_KINDS)[number];
 
 /** The body of `POST /insight`. */
 export type InsightRequest = { language: Language } & (

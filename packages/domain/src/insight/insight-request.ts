@@ -5,7 +5,7 @@ import type { Insight } from './insight';
 import { type InsightRequest, NAME_PLACEHOLDER } from './insight-contract';
 import type { Statement } from './statement';
 
-export interface RequestPolicy {
+interface RequestPolicy {
   aiEnabled: boolean;
   isPaid: boolean;
   today: LocalDate;

@@ -8,7 +8,13 @@ import {
 } from '../../../test/insight-records';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
-import { advanceTime, flushUpdates, pressButton, resumeApp } from '../../../test/user-actions';
+import {
+  advanceTime,
+  flushUpdates,
+  pressButton,
+  resumeApp,
+  setSwitch,
+} from '../../../test/user-actions';
 
 const WEEKLY_TEXT = /Your mood averaged 4.5 out of 5 over 4 check-ins/;
 const COACHING_TEXT = /“Run” .*4 (times|of the last seven)/;
@@ -163,11 +169,33 @@ describe('support card', () => {
     expect(screen.getByText(AD_TEXT)).toBeOnTheScreen();
   });
 
+  it('stays visible if the dismissal cannot be saved', async () => {
+    const { connection } = await renderApp({ records: LOW_DAYS });
+    setReadOnly(connection, true);
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByText(SUPPORT_TITLE)).toBeVisible();
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+  });
+
   it('does not return on the next day', async () => {
     const app = await renderApp({ records: LOW_DAYS });
 
     await resumeApp(app, '2027-01-07T08:00');
 
     expect(screen.queryByText(SUPPORT_TITLE)).toBeNull();
+  });
+});
+
+describe('AI switch', () => {
+  it('stays on if the change cannot be saved', async () => {
+    const { connection } = await renderApp({ settings: { onboardingDone: false } });
+    setReadOnly(connection, true);
+
+    await setSwitch('AI wording', false);
+
+    expect(screen.getByRole('switch', { name: 'AI wording' })).toBeChecked();
+    expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   });
 });

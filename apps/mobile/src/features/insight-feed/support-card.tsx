@@ -13,13 +13,9 @@ import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-/** Renders the card after very low days, and `fallback` otherwise. */
-export function SupportCard({ fallback }: { fallback?: ReactNode }): ReactNode {
-  const isVisible = useFocusedQuery(observeSupportCardVisibility, useToday());
-  if (isVisible === undefined) {
-    return null;
-  }
-  return isVisible ? <SupportCardContent /> : fallback;
+/** Renders nothing except after very low days. */
+export function SupportCard(): ReactNode {
+  return useFocusedQuery(observeSupportCardVisibility, useToday()) && <SupportCardContent />;
 }
 
 /** Renders `children` only while there is no support card. */

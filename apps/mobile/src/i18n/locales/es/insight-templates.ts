@@ -19,7 +19,7 @@ export const insightTemplates: Translation['insightTemplates'] = {
     strong: 'Es muy poco probable que sea casualidad.',
   },
   moodChange:
-    'Esa semana, tu ánimo medio fue de {{average}}: {{difference}} que en las semanas anteriores.',
+    'Esa semana, tu ánimo medio fue de {{average}}, es decir, {{difference}} que en las semanas anteriores.',
   habitChange_zero:
     'El hábito «{{name}}» tuvo una pausa esa semana, tras {{previousCount}} días la semana anterior.',
   habitChange_one:
