@@ -14,6 +14,7 @@ import { HiddenBySupportCard, SupportCard } from '../features/insight-feed/suppo
 import { InsightsScreen } from '../features/insights/insights-screen';
 import { MonthlyReportSection } from '../features/monthly-report/monthly-report-section';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
+import { LegalLinks } from '../features/paywall/legal-links';
 import { SubscriptionSection } from '../features/paywall/subscription-section';
 import { OnboardingReminderSection } from '../features/reminders/onboarding-reminder-section';
 import { ReminderSection } from '../features/reminders/reminder-section';
@@ -63,6 +64,7 @@ export function ComposedSettingsScreen(): ReactNode {
       <AiSection />
       <AdConsentSection />
       <DataSection />
+      <LegalLinks />
     </SettingsScreen>
   );
 }

@@ -103,7 +103,7 @@ export function SwitchRow({ value, onValueChange, disabled, ...label }: SwitchRo
           onValueChange={onValueChange}
           disabled={disabled}
           trackColor={{ true: colors.accent, false: colors.border }}
-          thumbColor={colors.surface}
+          thumbColor={colors.switchThumb}
           ios_backgroundColor={colors.border}
         />
       }

@@ -15,7 +15,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactN
   return (
     <Row gap="xs" style={{ minHeight: MIN_TOUCH_SIZE }}>
       <Column fill>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -14,6 +14,7 @@ const lightColors = {
   border: '#827D8E',
   divider: '#E2DFE6',
   moodEmpty: '#E6E4E9',
+  switchThumb: '#FFFFFF',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -62,6 +63,7 @@ export const darkTheme: Theme = {
     border: '#837E92',
     divider: '#353341',
     moodEmpty: '#32313A',
+    switchThumb: '#F1EFF5',
   },
   moodColors: {
     1: { fill: '#855E92', glyph: '#FFFFFF', outline: '#855E92' },
