@@ -6,6 +6,9 @@ import { FactorBars } from './factor-bars';
 import { ThemeContext } from './theme';
 import { lightTheme } from './theme-tokens';
 
+// Reanimated updates the chart on the next animation frame, after the test has ended.
+jest.useFakeTimers();
+
 function buildSummary(type, moodGap, evidenceLevel) {
   const group = { dayCount: 30, meanScore: 3 };
   const sameDay = { moodGap, evidenceLevel, withFactor: group, withoutFactor: group };

@@ -39,7 +39,13 @@ export function FactorRow({ summary, onPress, onHeightChange }: FactorRowProps):
         <FactorBadge factor={factor} />
         <Column fill>
           <Text>{getFactorLabel(factor, t)}</Text>
-          <EvidenceLabel level={sameDay.evidenceLevel} />
+          {sameDay.moodGap === 0 ? (
+            <Text variant="caption" color="textSecondary">
+              {t('insights.patterns.noDifference')}
+            </Text>
+          ) : (
+            <EvidenceLabel level={sameDay.evidenceLevel} />
+          )}
         </Column>
         <Row gap="xs">
           <Text variant="headline" color={getEvidenceColor(sameDay.evidenceLevel)}>

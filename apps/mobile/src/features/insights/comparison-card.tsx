@@ -34,10 +34,12 @@ export function ComparisonCard({ pattern }: { pattern: FactorPattern }): ReactNo
           label={t('insights.daysWithout', { count: withoutFactor.dayCount })}
         />
       </View>
-      <Column gap="xs">
-        <EvidenceLabel level={evidenceLevel} />
-        <Text variant="callout">{t(`insights.evidenceMeaning.${evidenceLevel}`)}</Text>
-      </Column>
+      {moodGap !== 0 && (
+        <Column gap="xs">
+          <EvidenceLabel level={evidenceLevel} />
+          <Text variant="callout">{t(`insights.evidenceMeaning.${evidenceLevel}`)}</Text>
+        </Column>
+      )}
     </ChartCard>
   );
 }

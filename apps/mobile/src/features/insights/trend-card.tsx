@@ -11,11 +11,8 @@ import { ChartLabel } from '../../ui/chart-label';
 import { Column } from '../../ui/layout';
 import { MoodFace } from '../../ui/mood-face';
 import { useTheme } from '../../ui/theme';
-import { spacing } from '../../ui/theme-tokens';
 
 const FACE_SIZE = 20;
-/** In score points. Keeps the stroke inside the canvas. */
-const LINE_MARGIN = 0.1;
 
 export function TrendCard({ trend }: { trend: MoodTrend }): ReactNode {
   const { t } = useTranslation();
@@ -41,8 +38,9 @@ export function TrendCard({ trend }: { trend: MoodTrend }): ReactNode {
 function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
   const { colors } = useTheme();
   const means = points.flatMap(({ meanScore }) => meanScore ?? []);
-  const minScore = Math.round(Math.min(...means) - LINE_MARGIN);
-  const maxScore = Math.round(Math.max(...means) + LINE_MARGIN);
+  // Whole scores, at least one apart: the chart would round other bounds away from the faces.
+  const minScore = Math.min(Math.floor(Math.min(...means)), Math.max(...MOOD_SCORES) - 1);
+  const maxScore = Math.max(Math.ceil(Math.max(...means)), minScore + 1);
   const axisScores = MOOD_SCORES.filter((score) => score >= minScore && score <= maxScore);
   return (
     <View aria-hidden style={styles.chart}>
@@ -56,15 +54,14 @@ function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
           data={points.map(({ meanScore }, index) => ({ index, meanScore }))}
           xKey="index"
           yKeys={['meanScore']}
-          // Half a point of margin aligns the grid lines with the `space-around` faces.
-          domain={{ y: [minScore - 0.5, maxScore + 0.5] }}
-          domainPadding={{ left: spacing.xs, right: spacing.xs }}
+          domain={{ y: [minScore, maxScore] }}
+          padding={FACE_SIZE / 2}
           xAxis={HIDDEN_AXIS}
           yAxis={[
             { tickValues: axisScores, lineColor: colors.divider, lineWidth: 1, labelOffset: 0 },
           ]}
-        >
-          {(chart) => (
+          // As a child, the line would be clipped where it touches a bound.
+          renderOutside={(chart) => (
             <Line
               points={chart.points.meanScore}
               color={colors.accent}
@@ -74,6 +71,8 @@ function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
               strokeJoin="round"
             />
           )}
+        >
+          {() => null}
         </CartesianChart>
       </Column>
     </View>
@@ -81,11 +80,12 @@ function TrendChart({ points }: Pick<MoodTrend, 'points'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: 160, flexDirection: 'row', gap: spacing.sm, pointerEvents: 'none' },
-  scoreAxis: { flexDirection: 'column-reverse', justifyContent: 'space-around' },
+  chart: { height: 150, flexDirection: 'row', pointerEvents: 'none' },
+  scoreAxis: { flexDirection: 'column-reverse', justifyContent: 'space-between' },
   dateAxis: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    paddingLeft: FACE_SIZE + spacing.sm,
+    marginLeft: FACE_SIZE,
+    paddingHorizontal: FACE_SIZE / 2,
   },
 });

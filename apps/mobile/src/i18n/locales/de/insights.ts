@@ -42,6 +42,7 @@ export const insights: Translation['insights'] = {
     nextDay: 'Folgetag {{gap}} · {{evidence}}',
     showAll: 'Alle anzeigen',
     showFewer: 'Weniger anzeigen',
+    noDifference: 'Bisher kein Unterschied',
   },
   unqualified: {
     missing: 'Es fehlt noch: {{days}}',

@@ -40,6 +40,7 @@ export const insights = {
     nextDay: 'Next day {{gap}} · {{evidence}}',
     showAll: 'Show all',
     showFewer: 'Show fewer',
+    noDifference: 'No difference so far',
   },
   unqualified: {
     missing: 'Still missing: {{days}}',

@@ -42,6 +42,7 @@ export const insights: Translation['insights'] = {
     nextDay: 'Al día siguiente {{gap}} · {{evidence}}',
     showAll: 'Mostrar todo',
     showFewer: 'Mostrar menos',
+    noDifference: 'Sin diferencia por ahora',
   },
   unqualified: {
     missing: 'Aún falta: {{days}}',

@@ -42,6 +42,7 @@ export const insights: Translation['insights'] = {
     nextDay: 'Le lendemain {{gap}} · {{evidence}}',
     showAll: 'Tout afficher',
     showFewer: 'Afficher moins',
+    noDifference: 'Aucun écart jusqu’ici',
   },
   unqualified: {
     missing: 'Il manque : {{days}}',

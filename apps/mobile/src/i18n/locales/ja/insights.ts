@@ -38,6 +38,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     nextDay: '翌日 {{gap}} · {{evidence}}',
     showAll: 'すべて表示',
     showFewer: '表示を減らす',
+    noDifference: '今のところ差なし',
   },
   unqualified: {
     missing: '足りない記録：{{days}}',

@@ -37,6 +37,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     nextDay: '다음 날 {{gap}} · {{evidence}}',
     showAll: '모두 보기',
     showFewer: '접기',
+    noDifference: '아직 차이가 없어요',
   },
   unqualified: {
     missing: '부족한 기록: {{days}}',

@@ -42,6 +42,7 @@ export const insights: Translation['insights'] = {
     nextDay: 'No dia seguinte {{gap}} · {{evidence}}',
     showAll: 'Mostrar tudo',
     showFewer: 'Mostrar menos',
+    noDifference: 'Sem diferença até agora',
   },
   unqualified: {
     missing: 'Ainda falta: {{days}}',

@@ -36,6 +36,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     nextDay: '次日 {{gap}} · {{evidence}}',
     showAll: '显示全部',
     showFewer: '收起',
+    noDifference: '目前没有差别',
   },
   unqualified: {
     missing: '还缺：{{days}}',
