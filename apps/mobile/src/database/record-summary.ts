@@ -1,7 +1,10 @@
 import type { LocalDate, RecordSummary } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
 import type { Database } from './database';
 import { moodEntryTable } from './models/mood-entry-table';
+import { observeTables } from './read-records';
+import { USER_RECORD_TABLES } from './user-record-tables';
 
 interface SummaryRow extends Omit<RecordSummary, 'dateRange'> {
   start: LocalDate | null;
@@ -27,4 +30,10 @@ export async function fetchRecordSummary(database: Database): Promise<RecordSumm
   const query = database.get(moodEntryTable.name).query(Q.unsafeSqlQuery(SUMMARY_SQL));
   const [{ start, end, ...counts }] = (await query.unsafeFetchRaw()) as [SummaryRow];
   return { dateRange: start && end ? { start, end } : null, ...counts };
+}
+
+export function observeRecordSummary(database: Database): Observable<RecordSummary> {
+  return observeTables(database, Object.values(USER_RECORD_TABLES), () =>
+    fetchRecordSummary(database),
+  );
 }

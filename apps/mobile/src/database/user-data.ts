@@ -44,7 +44,7 @@ export function restoreUserData(database: Database, backup: UserData, now: Date)
   });
 }
 
-/** Brings back the data that the last restore replaced. Rejects if the user has edited since. */
+/** Reinstates the data that the last restore replaced. Rejects if the user has edited since. */
 export function undoRestore(database: Database): Promise<void> {
   return writeStatements(database, async () => {
     const snapshots = await fetchUndoSnapshots(database);
@@ -68,7 +68,10 @@ export function undoRestore(database: Database): Promise<void> {
 /** Empties every table, and leaves no deleted text in the database file or its write-ahead log. */
 export async function deleteAllData(database: Database): Promise<void> {
   await writeStatements(database, () => ALL_TABLES.map(encodeDeleteAll));
-  await database.adapter.unsafeExecute({ sqlString: 'vacuum; pragma wal_checkpoint(truncate);' });
+  // secure_delete has zeroed the pages, so the first checkpoint suffices even if VACUUM fails.
+  await database.adapter.unsafeExecute({
+    sqlString: 'pragma wal_checkpoint(truncate); vacuum; pragma wal_checkpoint(truncate);',
+  });
 }
 
 async function fetchAllTables(database: Database): Promise<UserData> {

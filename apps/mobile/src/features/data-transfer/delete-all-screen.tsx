@@ -1,12 +1,15 @@
 import { DELETE_CONFIRMATION_WORD, isDeleteConfirmation } from '@mood-habit-journal/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { observeRecordSummary } from '../../database/record-summary';
 import { deleteAllData } from '../../database/user-data';
 import { useDatabase, useIsPaid, useServices } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
+import { useQuery } from '../../hooks/use-query';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { RecordSummaryCard } from '../../ui/record-summary-card';
 import { ScrollScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -19,6 +22,7 @@ export function DeleteAllScreen(): ReactNode {
   const { documentService } = useServices();
   const isPaid = useIsPaid();
   const showToast = useShowToast();
+  const summary = useQuery(observeRecordSummary);
   const [confirmationText, setConfirmationText] = useState('');
   const backup = useShareUserData('backup');
   useScreenTitle(t('dataTransfer.deleteAll.title'));
@@ -66,6 +70,7 @@ export function DeleteAllScreen(): ReactNode {
           onPress={backup.run}
         />
       </Card>
+      {summary && <RecordSummaryCard title={t('dataTransfer.summary.onPhone')} summary={summary} />}
     </ScrollScreen>
   );
 }
