@@ -155,7 +155,7 @@ describe('restoreUserData', () => {
 });
 
 describe('undoRestore', () => {
-  it('brings back the replaced data after a restart', async () => {
+  it('reinstates the replaced data after a restart', async () => {
     const filePath = createTemporaryDatabasePath();
     (await createRestoredDatabase(filePath)).connection.close();
     const { database } = await createTestDatabase({}, filePath);

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { buildHabit, buildHabitLog, buildJournalEntry, buildMoodEntry } from '../../testing';
-import { buildUserData } from '../../testing/user-data-builder';
+import {
+  buildHabit,
+  buildHabitLog,
+  buildJournalEntry,
+  buildMoodEntry,
+  buildUserData,
+} from '../../testing';
 import { summarizeRecords } from './record-summary';
 
 describe('summarizeRecords', () => {

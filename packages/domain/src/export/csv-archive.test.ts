@@ -1,7 +1,6 @@
 import { unzipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { buildJournalEntry } from '../../testing';
-import { buildUserData } from '../../testing/user-data-builder';
+import { buildJournalEntry, buildUserData } from '../../testing';
 import { createCsvArchive } from './csv-archive';
 
 function exportFiles(records) {

@@ -5,8 +5,8 @@ import {
   buildJournalEntry,
   buildMoodEntry,
   buildMoodTag,
+  buildUserData,
 } from '../../testing';
-import { buildUserData } from '../../testing/user-data-builder';
 import { serializeDaysCsv } from './days-csv';
 
 const MONDAY = 1;
