@@ -16,7 +16,7 @@ export interface MatchedActivity {
   existingTag: MoodTag | null;
   /** The user's choice, or the default. */
   kind: ActivityKind;
-  /** An existing tag keeps its kind, so the other tag kind is not available for it. */
+  /** A tag that the user has created or edited keeps its kind. */
   availableKinds: ActivityKind[];
 }
 
@@ -33,19 +33,18 @@ export function matchActivities(
     ...tags.filter((tag) => tag.customLabel === null).map((tag) => [tag.key, tag] as const),
     ...tags.map((tag) => [toNameKey(getTagLabel(tag)), tag] as const),
   ]);
+  const storedTagKeys = new Set(existingRecords.moodTags.map(({ key }) => key));
   const habitIds = new Set(existingRecords.habits.map(({ id }) => id));
 
   return activities.map(({ name, kind, dayCount }) => {
     const id = deriveRecordId('activity', name);
     const existingTag = tagsByKey.get(id) ?? tagsByNameKey.get(toNameKey(name)) ?? null;
     const defaultKind = habitIds.has(id) ? 'habit' : (existingTag?.kind ?? kind);
-    return {
-      id,
-      name,
-      dayCount,
-      existingTag,
-      kind: kindsByActivityName.get(name) ?? defaultKind,
-      availableKinds: existingTag ? [existingTag.kind, 'habit'] : [...ACTIVITY_KINDS],
-    };
+    const availableKinds: ActivityKind[] =
+      existingTag && storedTagKeys.has(existingTag.key)
+        ? [existingTag.kind, 'habit']
+        : [...ACTIVITY_KINDS];
+    const selectedKind = availableKinds.find((option) => option === kindsByActivityName.get(name));
+    return { id, name, dayCount, existingTag, availableKinds, kind: selectedKind ?? defaultKind };
   });
 }

@@ -119,6 +119,18 @@ describe('activities', () => {
     });
   });
 
+  it('can change the kind of an unedited default tag', () => {
+    const { moodTags } = planRows(['2025-06-15,,good,rest'], { kinds: { rest: 'feeling' } });
+
+    expect(moodTags).toMatchObject([{ key: 'rest', labelKey: 'rest', kind: 'feeling' }]);
+  });
+
+  it('cannot change the kind of a stored tag', () => {
+    const context = buildImportContext({ moodTags: [buildMoodTag({ customLabel: 'Knitting' })] });
+
+    expect(planRows(rows, { context, kinds: { knitting: 'feeling' } }).moodTags).toEqual([]);
+  });
+
   it('reuse an imported tag that the user has renamed', () => {
     const [importedTag] = planRows(rows).moodTags;
     const context = buildImportContext({ moodTags: [{ ...importedTag, customLabel: 'Crafts' }] });

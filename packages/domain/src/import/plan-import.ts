@@ -4,7 +4,7 @@ import { removeExistingDates, removeFutureRecords } from './diary-dates';
 import { listHabitSources } from './habit-source';
 import type { ImportChoices, ImportContext, ImportRecords } from './import-context';
 import type { ImportedDiary } from './imported-diary';
-import { matchActivities } from './match-activities';
+import { matchActivities, type MatchedActivity } from './match-activities';
 import { planHabits } from './plan-habits';
 
 /** The time of an entry whose file gives none. */
@@ -36,11 +36,9 @@ export function planImport(
   const habitSources = listHabitSources(diary, activities);
 
   return {
-    moodTags: activities.flatMap(({ id, name, kind, existingTag }): MoodTag[] =>
-      kind === 'habit' || existingTag || !usedNames.has(name)
-        ? []
-        : [{ key: id, labelKey: null, customLabel: name, kind, hidden: false }],
-    ),
+    moodTags: activities
+      .filter(({ name }) => usedNames.has(name))
+      .flatMap((activity) => planTag(activity) ?? []),
     moodEntries: newEntries.map(({ date, score, tags, minuteOfDay }) => ({
       date,
       score,
@@ -57,4 +55,14 @@ export function planImport(
     })),
     ...planHabits(habitSources, choices.weekdaysByHabitId, existingRecords, today),
   };
+}
+
+/** Returns a custom tag, a default tag with another kind, or null if no tag needs to be stored. */
+function planTag({ id, name, kind, existingTag }: MatchedActivity): MoodTag | null {
+  if (kind === 'habit' || kind === existingTag?.kind) {
+    return null;
+  }
+  return existingTag
+    ? { ...existingTag, kind }
+    : { key: id, labelKey: null, customLabel: name, kind, hidden: false };
 }

@@ -124,6 +124,7 @@ describe('an import', () => {
   ])('stores an activity as a %s', async (kindLabel, expectedRecords) => {
     const { database } = await openFile(DIARY);
 
+    await pressButton(/knitting/);
     await selectRadio('knitting', kindLabel);
     await confirmImport();
 
@@ -141,6 +142,7 @@ describe('an import', () => {
 
   it("keeps the user's choices if the database is read-only", async () => {
     const { connection } = await openFile(DIARY);
+    await pressButton(/knitting/);
     await selectRadio('knitting', 'Habit');
     setReadOnly(connection, true);
 

@@ -7,7 +7,7 @@ export const importData: Translation['importData'] = {
   rejectedTitle: 'Diese Datei lässt sich nicht importieren',
   restoreInstead: 'Sicherung wiederherstellen',
   instructions: {
-    title: 'Nimm deine Einträge mit',
+    title: 'Einträge mitnehmen',
     description:
       'Exportiere eine Datei aus deiner bisherigen App und wähle sie hier aus. Vor dem Import siehst du eine Vorschau.',
     daylio: 'Am besten eine Sicherung (.daylio). Ein CSV-Export geht auch.',
@@ -48,7 +48,8 @@ export const importData: Translation['importData'] = {
     title_one: '{{count}} Aktivität',
     title_other: '{{count}} Aktivitäten',
     description:
-      'Sie werden zu Stichwörtern und mit deiner Stimmung verglichen. Du kannst daraus auch ein Gefühl (ohne Vergleich) oder eine tägliche Gewohnheit machen.',
+      'Als Stichwörter zeigen sie, was mit deiner Stimmung einhergeht. Tippe auf eine, um daraus ein Gefühl oder eine Gewohnheit zu machen.',
+    habitHint: 'Du hakst sie täglich ab. Frühere Tage mit dieser Aktivität zählen als erledigt.',
     habit: 'Gewohnheit',
     dayCount_one: '{{formattedCount}} Tag',
     dayCount_other: '{{formattedCount}} Tage',

@@ -8,8 +8,8 @@ export const importData = {
     title: 'Bring your history',
     description:
       'Export a file from your old app, then choose it here. You’ll see a preview before anything is added.',
-    daylio: 'A backup (.daylio) works best. A CSV export works too.',
-    loop: 'Export as CSV in its settings, and keep the zip file as it is.',
+    daylio: 'A backup (.daylio) is best. CSV works too.',
+    loop: 'Export as CSV in its settings. Don’t unzip it.',
     pixy: 'Export your data as JSON or CSV in its settings.',
     privacy: 'The file is read on your phone and isn’t uploaded.',
     chooseFile: 'Choose a file',
@@ -45,7 +45,8 @@ export const importData = {
     title_one: '{{count}} activity',
     title_other: '{{count}} activities',
     description:
-      'They become tags that are compared with your mood. If you like, make one a feeling, which isn’t compared, or a daily habit.',
+      'They become tags, so you can see what goes with your mood. Tap one to make it a feeling or a habit instead.',
+    habitHint: 'You check it off each day. Past days with this activity count as done.',
     habit: 'Habit',
     dayCount_one: '{{formattedCount}} day',
     dayCount_other: '{{formattedCount}} days',

@@ -48,7 +48,8 @@ export const importData: Translation['importData'] = {
     title_one: '{{count}} actividad',
     title_other: '{{count}} actividades',
     description:
-      'Serán etiquetas que se comparan con tu ánimo. Si quieres, convierte alguna en emoción, que no se compara, o en hábito diario.',
+      'Serán etiquetas, para que veas qué acompaña a tu ánimo. Toca una para convertirla en emoción o en hábito.',
+    habitHint: 'Lo marcas cada día. Los días pasados con esta actividad cuentan como cumplidos.',
     habit: 'Hábito',
     dayCount_one: '{{formattedCount}} día',
     dayCount_other: '{{formattedCount}} días',

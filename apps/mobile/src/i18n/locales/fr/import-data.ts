@@ -48,7 +48,9 @@ export const importData: Translation['importData'] = {
     title_one: '{{count}} activité',
     title_other: '{{count}} activités',
     description:
-      'Elles deviennent des étiquettes comparées à votre humeur. Vous pouvez aussi en faire une émotion, non comparée, ou une habitude quotidienne.',
+      'Elles deviennent des étiquettes, pour voir ce qui accompagne votre humeur. Touchez-en une pour en faire une émotion ou une habitude.',
+    habitHint:
+      'Vous la cochez chaque jour. Les jours passés avec cette activité comptent comme accomplis.',
     habit: 'Habitude',
     dayCount_one: '{{formattedCount}} jour',
     dayCount_other: '{{formattedCount}} jours',

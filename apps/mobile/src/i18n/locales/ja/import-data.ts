@@ -46,7 +46,8 @@ export const importData: TranslationWithoutSingular['importData'] = {
   activities: {
     title_other: '{{count}}件の活動',
     description:
-      '気分と比べるタグになります。比較しない「気持ち」や、毎日の「習慣」にも変更できます。',
+      'タグになり、気分との関係を見られます。タップすると「気持ち」や「習慣」に変更できます。',
+    habitHint: '毎日チェックする習慣になります。この活動をした日は達成として記録されます。',
     habit: '習慣',
     dayCount_other: '{{formattedCount}}日',
   },

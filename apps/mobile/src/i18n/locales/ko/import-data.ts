@@ -45,7 +45,8 @@ export const importData: TranslationWithoutSingular['importData'] = {
   activities: {
     title_other: '활동 {{count}}개',
     description:
-      '기분과 비교하는 태그가 돼요. 원하면 비교하지 않는 감정이나 매일 하는 습관으로 바꿀 수 있어요.',
+      '태그가 되어 기분과 어떤 관련이 있는지 볼 수 있어요. 감정이나 습관으로 바꾸려면 눌러 주세요.',
+    habitHint: '매일 체크하는 습관이 돼요. 이 활동을 한 날은 완료로 표시돼요.',
     habit: '습관',
     dayCount_other: '{{formattedCount}}일',
   },

@@ -48,7 +48,8 @@ export const importData: Translation['importData'] = {
     title_one: '{{count}} atividade',
     title_other: '{{count}} atividades',
     description:
-      'Elas viram etiquetas comparadas com o seu humor. Se quiser, transforme alguma em sentimento, que não é comparado, ou em hábito diário.',
+      'Elas viram etiquetas, para você ver o que acompanha seu humor. Toque em uma para transformá-la em sentimento ou hábito.',
+    habitHint: 'Você marca todo dia. Os dias passados com esta atividade contam como concluídos.',
     habit: 'Hábito',
     dayCount_one: '{{formattedCount}} dia',
     dayCount_other: '{{formattedCount}} dias',

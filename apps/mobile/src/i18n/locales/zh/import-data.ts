@@ -43,7 +43,8 @@ export const importData: TranslationWithoutSingular['importData'] = {
   },
   activities: {
     title_other: '{{count}} 项活动',
-    description: '它们会成为标签，用来和心情对比。你也可以改为不参与对比的感受，或每日习惯。',
+    description: '它们会成为标签，帮你了解什么和心情有关。点按可改为感受或习惯。',
+    habitHint: '成为每天打卡的习惯。过去有这项活动的日子算作已完成。',
     habit: '习惯',
     dayCount_other: '{{formattedCount}} 天',
   },
