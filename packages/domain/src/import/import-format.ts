@@ -14,7 +14,7 @@ const PREFIX_BYTE_COUNT = 65_536;
 /** An ISO date, two more cells and a time: a Daylio row whose header was removed. */
 const DAYLIO_DATA_ROW = /^"?\d{4}-\d\d-\d\d"?([,;\t])(?:[^,;\t\n]*\1){2}"?\d\d?:\d\d/;
 
-/** Returns whether `bytes` look like a Daylio, Loop or Pixy file. The cost is independent of their length. */
+/** Returns whether `bytes` look like a Daylio, Loop or Pixy file. */
 export function isImportFile(bytes: Uint8Array): boolean {
   try {
     detectImportFormat(bytes);
@@ -55,6 +55,9 @@ function detectArchiveFormat(bytes: Uint8Array): ImportFormat {
 
 function detectTextFormat(bytes: Uint8Array): ImportFormat {
   const prefix = new TextDecoder().decode(bytes.subarray(0, PREFIX_BYTE_COUNT)).trimStart();
+  if (prefix === '') {
+    throw new ImportError('noEntries', 'file is empty');
+  }
   if (prefix.startsWith('{')) {
     return detectJsonFormat(prefix);
   }

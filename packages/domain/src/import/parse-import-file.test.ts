@@ -119,7 +119,7 @@ describe('unknown mood names', () => {
 
 describe('errors', () => {
   const unsupportedFiles = [
-    ['an empty file', new Uint8Array(), 'unknownFormat'],
+    ['an empty file', new Uint8Array(), 'noEntries'],
     ['a JPEG', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0x10), 'unknownFormat'],
     ['an unrelated CSV', strToU8('date,amount\n2025-06-02,12'), 'unknownFormat'],
     ['an unrelated JSON object', strToU8('{"items":[1]}'), 'unknownFormat'],
