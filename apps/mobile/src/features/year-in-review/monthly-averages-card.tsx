@@ -24,7 +24,8 @@ export function MonthlyAveragesCard({
     : t('yearInReview.growth.unavailable', { minimum: MIN_REVIEW_PERIOD_DAY_COUNT });
   const columns = months.map(({ startDate, summary }) => ({
     name: formatter.formatDate(startDate, 'month'),
-    shortLabel: formatter.formatDate(startDate, 'monthNarrow'),
+    // In Japanese and Korean the narrow month is a number with a suffix, which does not fit.
+    shortLabel: formatter.formatDate(startDate, 'monthNarrow').replace(/(\d)\D+$/, '$1'),
     summary,
   }));
   return (
