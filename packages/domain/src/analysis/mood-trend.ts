@@ -1,4 +1,4 @@
-import type { LocalDate } from '../local-date';
+import { countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../local-date';
 import { type DatedScore, summarizeScores } from './score-summary';
 
 const SHORT_WINDOW_DAY_COUNT = 7;
@@ -26,7 +26,7 @@ export interface MoodTrend {
 
 /**
  * Returns the trailing moving average of `days`, which must be consecutive and oldest first, or
- * null if it has fewer than two points.
+ * null if it spans less than a week.
  */
 export function calculateMoodTrend(days: DatedScore[]): MoodTrend | null {
   const isLogged = ({ score }: DatedScore): boolean => score !== null;
@@ -44,7 +44,7 @@ export function calculateMoodTrend(days: DatedScore[]): MoodTrend | null {
 
   const first = points.find(isKnownPoint);
   const last = points.findLast(isKnownPoint);
-  if (!first || !last || first === last) {
+  if (!first || !last || countDaysBetween(first.date, last.date) < DAYS_PER_WEEK) {
     return null;
   }
   const trimmedPoints = points.slice(points.indexOf(first), points.indexOf(last) + 1);

@@ -111,7 +111,7 @@ describe('the bars', () => {
 
     await openInsights(records);
 
-    expect(await screen.findByText('Still missing: 1 day with')).toBeOnTheScreen();
+    expect(await screen.findByText('Missing for a comparison: 1 day with')).toBeOnTheScreen();
   });
 
   it.each(['7+ hours of sleep', '8,000+ steps', 'Friends'])(
@@ -152,7 +152,9 @@ describe('the bars', () => {
   it('state the missing days of a habit that does not qualify', async () => {
     await openInsights(buildRunRecords([3, 3, 3], [1, 0, 0]));
 
-    expect(await screen.findByText('Still missing: 2 days with · 1 day without')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Missing for a comparison: 2 days with · 1 day without'),
+    ).toBeOnTheScreen();
   });
 
   it('are not recomputed while the tab is hidden', async () => {

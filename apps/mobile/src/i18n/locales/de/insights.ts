@@ -45,7 +45,7 @@ export const insights: Translation['insights'] = {
     noDifference: 'Bisher kein Unterschied',
   },
   unqualified: {
-    missing: 'Es fehlt noch: {{days}}',
+    missing: 'Für einen Vergleich noch nötig: {{days}}',
     footnote:
       'Ein Vergleich braucht {{minimum}} eingetragene Tage mit einer Gewohnheit und {{minimum}} ohne. Auslassen musst du dafür nichts.',
   },

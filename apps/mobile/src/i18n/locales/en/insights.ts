@@ -43,7 +43,7 @@ export const insights = {
     noDifference: 'No difference so far',
   },
   unqualified: {
-    missing: 'Still missing: {{days}}',
+    missing: 'Missing for a comparison: {{days}}',
     footnote:
       'A comparison takes {{minimum}} logged days with a habit and {{minimum}} without. There’s no need to skip a habit for this.',
   },

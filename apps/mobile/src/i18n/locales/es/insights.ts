@@ -45,7 +45,7 @@ export const insights: Translation['insights'] = {
     noDifference: 'Sin diferencia por ahora',
   },
   unqualified: {
-    missing: 'Aún falta: {{days}}',
+    missing: 'Lo que falta para comparar: {{days}}',
     footnote:
       'Para comparar hacen falta {{minimum}} días registrados con el hábito y {{minimum}} sin él. No tienes que saltarte ningún hábito por esto.',
   },

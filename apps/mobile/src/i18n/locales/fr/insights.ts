@@ -45,7 +45,7 @@ export const insights: Translation['insights'] = {
     noDifference: 'Aucun écart jusqu’ici',
   },
   unqualified: {
-    missing: 'Il manque : {{days}}',
+    missing: 'Pour comparer, il manque : {{days}}',
     footnote:
       'Une comparaison demande {{minimum}} jours notés avec l’habitude et {{minimum}} sans. Inutile d’en sauter une pour autant.',
   },

@@ -41,7 +41,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     noDifference: '今のところ差なし',
   },
   unqualified: {
-    missing: '足りない記録：{{days}}',
+    missing: '比較に足りない記録：{{days}}',
     footnote:
       '比較には、習慣をした日{{minimum}}日分と、しなかった日{{minimum}}日分の気分の記録が必要です。そのために習慣を休む必要はありません。',
   },

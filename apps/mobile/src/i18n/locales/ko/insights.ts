@@ -40,7 +40,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     noDifference: '아직 차이가 없어요',
   },
   unqualified: {
-    missing: '부족한 기록: {{days}}',
+    missing: '비교에 부족한 기록: {{days}}',
     footnote:
       '비교하려면 습관을 실천한 날 {{minimum}}일과 하지 않은 날 {{minimum}}일의 기분 기록이 필요해요. 그렇다고 일부러 습관을 거를 필요는 없어요.',
   },

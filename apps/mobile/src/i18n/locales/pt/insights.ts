@@ -45,7 +45,7 @@ export const insights: Translation['insights'] = {
     noDifference: 'Sem diferença até agora',
   },
   unqualified: {
-    missing: 'Ainda falta: {{days}}',
+    missing: 'O que falta para comparar: {{days}}',
     footnote:
       'Para comparar, são necessários {{minimum}} dias registrados com o hábito e {{minimum}} sem ele. Você não precisa pular nenhum hábito por isso.',
   },

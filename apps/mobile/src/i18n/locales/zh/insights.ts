@@ -39,7 +39,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     noDifference: '目前没有差别',
   },
   unqualified: {
-    missing: '还缺：{{days}}',
+    missing: '比较还缺：{{days}}',
     footnote:
       '比较需要 {{minimum}} 天完成习惯、{{minimum}} 天未完成习惯的心情记录。不必为此特意中断习惯。',
   },
