@@ -1,10 +1,23 @@
 import { generateDiary } from '@mood-habit-journal/domain/testing/diary-generator';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, useColorScheme } from 'react-native';
+import { Rect } from 'react-native-svg';
+import { HeatmapRect } from '../../src/ui/heatmap-rect';
 import { darkTheme } from '../../src/ui/theme-tokens';
 import { calculateContrast } from '../color-contrast';
 import { renderApp, TODAY } from '../render-app';
 import { pressButton, pressControl } from '../user-actions';
+
+function getStyle(element) {
+  return StyleSheet.flatten(element.props.style) ?? {};
+}
+
+function findBackgroundColor(element) {
+  // A heatmap cell draws its background as an SVG rectangle.
+  const [cellRect] = element.props.role === 'button' ? element.findAllByType(HeatmapRect) : [];
+  const color = cellRect?.findByType(Rect).props.fill ?? getStyle(element).backgroundColor;
+  return color && color !== 'transparent' ? color : findBackgroundColor(element.parent);
+}
 
 describe('acceptance check 10: after a switch to Japanese', () => {
   beforeEach(async () => {
@@ -39,17 +52,6 @@ describe.each(['Today', 'Habits', 'Insights', 'Settings'])(
       journalRate: 1,
       seed: 1,
     });
-
-    function getStyle(element) {
-      return StyleSheet.flatten(element.props.style) ?? {};
-    }
-
-    function findBackgroundColor(element) {
-      const ownColor = typeof element.type === 'string' && getStyle(element).backgroundColor;
-      return ownColor && ownColor !== 'transparent'
-        ? ownColor
-        : findBackgroundColor(element.parent);
-    }
 
     beforeEach(async () => {
       jest.mocked(useColorScheme).mockReturnValue('dark');
