@@ -18,7 +18,7 @@ import { fetchRecords } from './read-records';
 import { ALL_TABLES } from './schema';
 import { fetchSettings } from './settings';
 import { encodeSaveUndoSnapshots, fetchUndoSnapshots } from './undo-snapshots';
-import { USER_RECORD_KEYS, USER_RECORD_TABLES } from './user-record-tables';
+import { encodeSaveUserRecords, USER_RECORD_TABLES } from './user-record-tables';
 
 /** Returns a consistent snapshot: no write runs between the reads of two tables. */
 export function fetchUserData(database: Database): Promise<UserData> {
@@ -93,13 +93,9 @@ async function fetchAllTables(database: Database): Promise<UserData> {
 }
 
 async function encodeReplacement(userData: UserData): Promise<Statement[]> {
-  const statements = await encodeSaveAll(settingsTable, [userData.settings]);
-  for (const key of USER_RECORD_KEYS) {
-    const table = USER_RECORD_TABLES[key];
-    statements.push(
-      encodeDeleteAll(table),
-      ...(await encodeSaveAll<unknown>(table, userData[key])),
-    );
-  }
-  return statements;
+  return [
+    ...Object.values(USER_RECORD_TABLES).map(encodeDeleteAll),
+    ...(await encodeSaveUserRecords(userData)),
+    ...(await encodeSaveAll(settingsTable, [userData.settings])),
+  ];
 }

@@ -1,4 +1,5 @@
 import type { UserRecords } from '@mood-habit-journal/domain';
+import { encodeSaveAll, type Statement } from './bulk-write';
 import type { Database } from './database';
 import type { Table } from './define-table';
 import { challengeTable } from './models/challenge-table';
@@ -22,7 +23,15 @@ export const USER_RECORD_TABLES: { [Key in keyof UserRecords]: Table<UserRecords
   healthDays: healthDayTable,
 };
 
-export const USER_RECORD_KEYS = Object.keys(USER_RECORD_TABLES) as (keyof UserRecords)[];
+const USER_RECORD_KEYS = Object.keys(USER_RECORD_TABLES) as (keyof UserRecords)[];
+
+export async function encodeSaveUserRecords(records: Partial<UserRecords>): Promise<Statement[]> {
+  const statements: Statement[] = [];
+  for (const key of USER_RECORD_KEYS) {
+    statements.push(...(await encodeSaveAll<unknown>(USER_RECORD_TABLES[key], records[key] ?? [])));
+  }
+  return statements;
+}
 
 export async function prepareSaveUserRecords(
   database: Database,
