@@ -8,9 +8,9 @@ interface PermissionTexts {
 /** Keyed by iOS locale. Expo does not escape ASCII double quotes, so none may occur. */
 export const PERMISSION_TEXTS = {
   en: {
-    NSFaceIDUsageDescription: 'Face ID unlocks your journal when the app lock is on.',
+    NSFaceIDUsageDescription: 'Face ID unlocks your diary when app lock is on.',
     NSHealthShareUsageDescription:
-      'Your steps and sleep are read to show how they go together with your mood, and to count nights for the sleep challenge.',
+      'Your steps and sleep are read to show how they go with your mood, and to count nights for the sleep challenge.',
     NSHealthUpdateUsageDescription:
       'This app only reads steps and sleep. It never writes to Health.',
   },

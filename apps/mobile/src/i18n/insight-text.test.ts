@@ -43,11 +43,11 @@ const TEMPLATE_CASES: [Statement['stats'], string][] = [
   ],
   [
     { candidate: 'habit_change', habit: '{habit}', days_done: 0, days_before: 4 },
-    '“Run” had a break that week, after 4 days the week before.',
+    'You took a break from “Run” that week, after completing it on 4 days the week before.',
   ],
   [
     { candidate: 'stable_weekday', weekday: 2, average: 3.3, days_logged: 4 },
-    'So far, Tuesday has been your steadiest day, averaging 3.3 over 4 check-ins.',
+    'So far, Tuesday has been your most stable day, averaging 3.3 over 4 check-ins.',
   ],
   [
     { candidate: 'best_day', weekday: 0, score: 5, average: 3.3 },

@@ -16,7 +16,7 @@ import {
 import { restoreUserData } from '../../database/user-data';
 import type { AuthenticationResult } from '../../services/device-authenticator';
 
-const LOCKED_TITLE = 'Your journal is locked';
+const LOCKED_TITLE = 'Your diary is locked';
 
 async function renderSettings(options?: RenderAppOptions) {
   const app = await renderApp(options);

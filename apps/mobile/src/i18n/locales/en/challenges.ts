@@ -24,12 +24,12 @@ export const challenges = {
   abandon: 'Abandon',
   actionLabel: '{{action}}: {{name}}',
   abandonTitle: 'Abandon this challenge?',
-  abandonMessage: 'You can start it afresh whenever you like.',
+  abandonMessage: 'You can start over whenever you like.',
   keepGoing: 'Keep going',
   celebration: 'Well done! You completed the challenge “{{name}}”.',
   note: {
     needsSleepData: 'Needs sleep data from Apple Health. You can connect it in Settings.',
     healthUnavailable: 'Needs sleep data, which the app can’t read on this device.',
-    needsHabit: 'Add a habit for days to count.',
+    needsHabit: 'Add a habit to start counting days.',
   },
 };

@@ -26,7 +26,7 @@ export const dataTransfer = {
     replace: {
       question: 'Replace all data?',
       consequence:
-        'The backup replaces your diary on this phone. You can undo this until your next edit.',
+        'The backup replaces everything you’ve logged on this phone. You can undo this until your next edit.',
       action: 'Replace all data',
     },
     fresh: {

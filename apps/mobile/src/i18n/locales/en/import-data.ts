@@ -55,8 +55,8 @@ export const importData = {
     title: 'Which weekdays?',
     description:
       'Habits here repeat on set weekdays, and your most frequent ones are selected. Past days that were skipped or not due won’t count as missed.',
-    frequency_one: 'Until now: once in {{dayCount}} days',
-    frequency_other: 'Until now: {{count}} times in {{dayCount}} days',
+    frequency_one: 'Until now: once every {{dayCount}} days',
+    frequency_other: 'Until now: {{count}} times every {{dayCount}} days',
   },
   result: {
     title: 'Your history is here',

@@ -10,8 +10,8 @@ export const insightFeed = {
     coaching: 'One small suggestion each day, based on your last seven days.',
   },
   notEnoughData:
-    'Not enough data for last week. Check in on at least {{dayCount}} days this week, and your insight arrives on Monday.',
-  nextWeekly: 'Last week’s is at the top of this page. The next one arrives on Monday.',
+    'Not enough data for last week. Log your mood on at least {{dayCount}} days this week, and your insight arrives on Monday.',
+  nextWeekly: 'Last week’s insight is at the top of this page. The next one arrives on Monday.',
   preparing: 'Looking at your recent days…',
   failed: 'AI wording isn’t available right now.',
   retry: 'Retry',
@@ -22,7 +22,7 @@ export const insightFeed = {
   ai: {
     title: 'AI wording',
     description:
-      'To word insights and prompts, our server gets statistics, mood scores, built-in tags and a random ID, but never anything you type.',
+      'To write insights and prompts, our server gets statistics, mood scores, built-in tags and a random ID, but never anything you type.',
     sectionTitle: 'Privacy',
   },
   support: {

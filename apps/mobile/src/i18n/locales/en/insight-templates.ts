@@ -18,13 +18,13 @@ export const insightTemplates = {
   },
   moodChange: 'Your mood averaged {{average}} that week, {{difference}} than in the weeks before.',
   habitChange_zero:
-    '“{{name}}” had a break that week, after {{previousCount}} days the week before.',
+    'You took a break from “{{name}}” that week, after completing it on {{previousCount}} days the week before.',
   habitChange_one:
     'You completed “{{name}}” on {{count}} day that week, compared with {{previousCount}} the week before.',
   habitChange_other:
     'You completed “{{name}}” on {{count}} days that week, compared with {{previousCount}} the week before.',
   stableWeekday:
-    'So far, {{weekday}} has been your steadiest day, averaging {{average}} over {{dayCount}} check-ins.',
+    'So far, {{weekday}} has been your most stable day, averaging {{average}} over {{dayCount}} check-ins.',
   bestDay: '{{weekday}} was your best day: a {{score}}, against an average of {{average}}.',
   summary: 'Your mood averaged {{average}} out of 5 over {{dayCount}} check-ins.',
   topScore_one: 'Your highest score was a {{score}}, on {{count}} day.',
@@ -36,7 +36,7 @@ export const insightTemplates = {
       1: 'Your mood has averaged {{difference}} on days you completed “{{name}}”.',
     },
     gentle_habit: {
-      1: 'The last few days look heavy. Keeping up “{{name}}” is one small way to look after yourself.',
+      1: 'The last few days look heavy. Keeping up “{{name}}” is one small way to take care of yourself.',
     },
     continue_habit: {
       1: 'You’re in a good rhythm with “{{name}}”: {{doneCount}} out of {{scheduledCount}} times in the last seven days.',
@@ -45,7 +45,7 @@ export const insightTemplates = {
     },
     plan_habit: {
       1: 'You checked off “{{name}}” {{doneCount}} times in the last seven days.',
-      2: 'You managed “{{name}}” {{doneCount}} times over the past week, and that’s something to build on.',
+      2: 'You made time for “{{name}}” on {{doneCount}} days over the past week, and that’s something to build on.',
       3: '“{{name}}” was part of {{doneCount}} of the last seven days.',
     },
     start_habit: {

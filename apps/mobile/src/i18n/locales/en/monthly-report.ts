@@ -15,7 +15,7 @@ export const monthlyReport = {
   loggedDayCount: 'Days with a mood',
   weekdays: 'Average by weekday',
   tags: 'Most used tags',
-  habits: 'Habits on scheduled days',
+  habits: 'Habits on planned days',
   doneDays: 'Days done',
   dayRatio: '{{done}} of {{scheduled}}',
   insights: 'Insights',

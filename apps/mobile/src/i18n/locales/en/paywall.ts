@@ -53,7 +53,7 @@ export const paywall = {
     refused:
       'The purchase didn’t go through. Check your connection and payment method, then try again.',
     unconfirmed:
-      'Your purchase went through, but Pro couldn’t be turned on yet. Tap Restore purchases in a moment.',
+      'Your purchase went through, but Pro couldn’t be turned on yet. Tap “Restore purchases” in a moment.',
   },
   restore: {
     label: 'Restore purchases',

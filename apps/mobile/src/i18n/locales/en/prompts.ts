@@ -22,7 +22,7 @@ export const prompts = {
     20: 'If today had a title, what would it be?',
     21: 'What thought keeps coming back?',
     22: 'What kindness did you give or receive recently?',
-    23: 'What made you smile lately?',
+    23: 'What has made you smile lately?',
     24: 'What would you like to do more slowly?',
     25: 'How did your mood change over the day?',
     26: 'What are you glad you said yes or no to?',

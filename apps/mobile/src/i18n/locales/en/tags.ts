@@ -15,10 +15,10 @@ export const tags = {
   },
   hidden: 'Hidden',
   hide: 'Hide this tag',
-  hideHint: 'It stays on the days that have it',
+  hideHint: 'Days you already tagged keep it',
   error: {
     labelRequired: 'Give the tag a name.',
-    labelTooLong: 'Use at most {{maxLength}} characters.',
+    labelTooLong: 'Use {{maxLength}} characters or fewer.',
     labelDuplicate: 'You already have a tag with this name.',
   },
 };

@@ -21,7 +21,7 @@ export const yearInReview = {
   topHabit: {
     title: 'Top habit',
     summary: 'The habit that went most clearly with a better mood.',
-    none: 'No habit stands out with a better mood in this year’s check-ins.',
+    none: 'No habit clearly went with a better mood in this year’s check-ins.',
   },
   highlights: 'Highlights',
   bestMonth: 'Best month',
