@@ -7,5 +7,5 @@ export const ads: Translation['ads'] = {
   remove: 'Werbung entfernen',
   privacyOptions: 'Datenschutz bei Werbung',
   privacyOptionsFailed:
-    'Das Formular ließ sich nicht öffnen. Prüfe deine Verbindung und versuche es erneut.',
+    'Das Formular ließ sich nicht öffnen. Prüfe deine Verbindung und versuche es noch einmal.',
 };

@@ -18,14 +18,14 @@ export const app: Translation['app'] = {
   loading: 'Wird geladen',
   pro: 'Pro',
   saveFailed:
-    'Das konnte nicht gespeichert werden. Prüfe den freien Speicher und versuche es noch einmal.',
+    'Das konnte nicht gespeichert werden. Prüfe, ob genug Speicher frei ist, und versuche es noch einmal.',
   discardTitle: 'Änderungen verwerfen?',
   discardMessage: 'Sie wurden noch nicht gespeichert.',
   discard: 'Verwerfen',
   keepEditing: 'Weiter bearbeiten',
-  openFailedTitle: 'Deine Daten ließen sich nicht öffnen',
+  openFailedTitle: 'Dein Tagebuch ließ sich nicht öffnen',
   openFailedMessage:
-    'Es wurde nichts gelöscht. Prüfe, ob Speicher frei und die App aktuell ist, und versuche es noch einmal.',
+    'Es wurde nichts gelöscht. Prüfe, ob genug Speicher frei und die App aktuell ist, und versuche es noch einmal.',
   errorTitle: 'Etwas ist schiefgelaufen',
   errorMessage: 'Alles, was du gespeichert hast, ist noch auf deinem Handy.',
 };

@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const challenges: Translation['challenges'] = {
   title: 'Challenges',
   summary: 'Fünf kleine Ziele in deinem Tempo',
-  introduction: 'Dein Fortschritt zählt ab dem Starttag ganz von selbst.',
+  introduction: 'Ab dem Start zählen die Tage automatisch.',
   name: {
     mood_streak: 'Eine Woche am Stück',
     journal_days: 'Liebes Tagebuch',
@@ -13,10 +13,10 @@ export const challenges: Translation['challenges'] = {
   },
   goal: {
     mood_streak: 'Trage deine Stimmung {{target}} Tage in Folge ein',
-    journal_days: 'Schreib an {{target}} Tagen Tagebuch',
+    journal_days: 'Schreibe an {{target}} Tagen Tagebuch',
     all_habits: 'Erledige an {{target}} Tagen alle Gewohnheiten',
     mood_total: 'Trage deine Stimmung an insgesamt {{target}} Tagen ein',
-    sleep_days: 'Schlaf in {{target}} Nächten mindestens 7 Stunden',
+    sleep_days: 'Schlafe in {{target}} Nächten mindestens 7 Stunden',
   },
   progress: '{{progress}} von {{target}} Tagen',
   startedOn: 'Seit {{date}}',
@@ -30,9 +30,9 @@ export const challenges: Translation['challenges'] = {
   keepGoing: 'Weitermachen',
   celebration: 'Stark! Du hast die Challenge „{{name}}“ geschafft.',
   note: {
-    needsSleepData:
-      'Braucht Schlafdaten aus Apple Health. Du kannst es in den Einstellungen verbinden.',
-    healthUnavailable: 'Braucht Schlafdaten, die die App auf diesem Gerät nicht lesen kann.',
-    needsHabit: 'Füge eine Gewohnheit hinzu, damit Tage zählen.',
+    needsSleepData: 'Dafür sind Schlafdaten nötig. Verbinde Apple Health in den Einstellungen.',
+    healthUnavailable:
+      'Dafür sind Schlafdaten nötig, die die App auf diesem Gerät nicht lesen kann.',
+    needsHabit: 'Füge eine Gewohnheit hinzu, damit deine Tage zählen.',
   },
 };

@@ -19,12 +19,12 @@ export const habits: Translation['habits'] = {
   streak_other: 'Serie: {{count}} Tage',
   archived: 'Archiviert',
   archivedTitle: 'Archivierte Gewohnheiten',
-  readOnly: 'Nur lesbar',
+  readOnly: 'Nur Ansicht',
   limit: {
-    title: 'Gewohnheiten ohne Limit',
-    reached: 'Kostenlos sind {{limit}} aktive Gewohnheiten.',
+    title: 'Beliebig viele Gewohnheiten',
+    reached: 'Die Gratisversion umfasst {{limit}} aktive Gewohnheiten.',
     exceeded:
-      'Kostenlos kannst du nur die ersten {{limit}} Gewohnheiten abhaken und bearbeiten. Wähle sie durch Sortieren oder Archivieren aus.',
+      'In der Gratisversion kannst du nur die ersten {{limit}} Gewohnheiten abhaken und bearbeiten. Wähle sie durch Sortieren oder Archivieren aus.',
   },
   reorder: {
     start: 'Gewohnheiten sortieren',
@@ -63,7 +63,7 @@ export const habits: Translation['habits'] = {
     nextMonth: 'Nächster Monat',
     summary_one: '{{doneCount}} von {{count}} Tag',
     summary_other: '{{doneCount}} von {{count}} Tagen',
-    editHint: 'Heute und die 7 Tage davor kannst du per Tippen ändern.',
+    editHint: 'Tippe auf heute oder einen der 7 Tage davor, um ihn zu ändern.',
     status: {
       done: 'Erledigt',
       missed: 'Nicht erledigt',

@@ -28,7 +28,7 @@ export const importData: Translation['importData'] = {
     description: 'Alles, was schon in deinem Tagebuch steht, bleibt erhalten.',
     additions: 'Kommt hinzu',
     habitLimit:
-      'Alle Gewohnheiten werden importiert. Kostenlos kannst du die ersten {{limit}} abhaken.',
+      'Alle Gewohnheiten werden importiert. In der Gratisversion kannst du die ersten {{limit}} abhaken.',
     nothingNew: 'Diese Datei enthält nichts Neues.',
     action: 'Zum Tagebuch hinzufügen',
     progress: 'Wird importiert …',
@@ -36,19 +36,19 @@ export const importData: Translation['importData'] = {
   omissions: {
     title: 'Wird ausgelassen',
     existingMoodDays: 'Stimmungen an Tagen, die schon einen Check-in haben',
-    existingJournalDays: 'Notizen an Tagen, die schon einen Eintrag haben',
+    existingJournalDays: 'Notizen an Tagen, die schon einen Tagebucheintrag haben',
     futureDays: 'Tage in der Zukunft',
     unreadableEntries: 'Unlesbare Einträge',
     photos: 'Fotos und andere Anhänge',
     goals: 'Ziele (ihre Aktivitäten kannst du unten zu Gewohnheiten machen)',
     extraFields: 'Zusatzangaben wie Skalen, Schlaf oder Orte',
-    amounts: 'Mengen messbarer Gewohnheiten (erledigte Tage bleiben)',
+    amounts: 'Messwerte von Gewohnheiten (erledigte Tage bleiben erhalten)',
   },
   activities: {
     title_one: '{{count}} Aktivität',
     title_other: '{{count}} Aktivitäten',
     description:
-      'Als Stichwörter zeigen sie, was mit deiner Stimmung einhergeht. Tippe auf eine, um daraus ein Gefühl oder eine Gewohnheit zu machen.',
+      'Als Stichwörter zeigen sie, was mit deiner Stimmung einhergeht. Tippe auf eine Aktivität, um daraus ein Gefühl oder eine Gewohnheit zu machen.',
     habitHint: 'Du hakst sie täglich ab. Frühere Tage mit dieser Aktivität zählen als erledigt.',
     habit: 'Gewohnheit',
     dayCount_one: '{{formattedCount}} Tag',
@@ -69,12 +69,12 @@ export const importData: Translation['importData'] = {
   },
   error: {
     unknownFormat:
-      'Sie ist keine Datei aus Daylio (Sicherung, CSV), Loop Habit Tracker (ZIP) oder Pixy (JSON, CSV). Hast du sie als Tabelle bearbeitet, speichere sie mit Kopfzeile als CSV.',
-    ownBackup: 'Sie ist eine Sicherung aus dieser App. Du kannst sie stattdessen wiederherstellen.',
+      'Das ist keine Datei aus Daylio (Sicherung, CSV), Loop Habit Tracker (ZIP) oder Pixy (JSON, CSV). Hast du sie als Tabelle bearbeitet, speichere sie mit Kopfzeile als CSV.',
+    ownBackup: 'Das ist eine Sicherung aus dieser App. Du kannst sie stattdessen wiederherstellen.',
     databaseFile:
-      'Sie ist eine Datenbanksicherung. Exportiere in Loop Habit Tracker stattdessen als CSV.',
+      'Das ist eine Datenbanksicherung. Exportiere in Loop Habit Tracker stattdessen als CSV.',
     notUtf8:
-      'Ihr Text ist nicht als UTF-8 gespeichert. Nimm den ursprünglichen Export oder speichere sie als „CSV UTF-8“.',
+      'Die Datei ist nicht als UTF-8 gespeichert. Nimm den ursprünglichen Export oder speichere sie als „CSV UTF-8“.',
     tooLarge:
       'Sie enthält zu viele Daten. Ist es eine Daylio-Sicherung mit Fotos, exportiere in Daylio stattdessen eine CSV-Datei.',
     damagedFile:

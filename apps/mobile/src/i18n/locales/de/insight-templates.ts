@@ -14,33 +14,33 @@ export const insightTemplates: Translation['insightTemplates'] = {
   higher: '{{gap}} Punkte höher',
   lower: '{{gap}} Punkte niedriger',
   evidence: {
-    early: 'Das kann noch Zufall sein, wir behalten es im Blick.',
+    early: 'Das kann noch Zufall sein. Wir behalten es im Blick.',
     likely: 'Das ist wahrscheinlich mehr als Zufall.',
     strong: 'Zufall ist hier sehr unwahrscheinlich.',
   },
   moodChange:
-    'Deine Stimmung lag in der Woche im Schnitt bei {{average}} und damit {{difference}} als in den Wochen davor.',
+    'Im Wochenschnitt lag deine Stimmung bei {{average}} und damit {{difference}} als in den Wochen davor.',
   habitChange_zero:
-    'Die Gewohnheit „{{name}}“ hatte in der Woche Pause, nach {{previousCount}} Tagen in der Vorwoche.',
+    'Mit der Gewohnheit „{{name}}“ hast du eine Woche pausiert, nach {{previousCount}} Tagen in der Vorwoche.',
   habitChange_one:
-    'Die Gewohnheit „{{name}}“ hast du in der Woche {{count}}-mal erledigt, in der Vorwoche {{previousCount}}-mal.',
+    'Die Gewohnheit „{{name}}“ hast du an einem Tag erledigt (Vorwoche: {{previousCount}}).',
   habitChange_other:
-    'Die Gewohnheit „{{name}}“ hast du in der Woche {{count}}-mal erledigt, in der Vorwoche {{previousCount}}-mal.',
+    'Die Gewohnheit „{{name}}“ hast du an {{count}} Tagen erledigt (Vorwoche: {{previousCount}}).',
   stableWeekday:
-    'Bisher ist der {{weekday}} dein beständigster Tag, mit einem Schnitt von {{average}} aus {{dayCount}} Check-ins.',
+    'Bisher war deine Stimmung am {{weekday}} am stabilsten, mit einem Schnitt von {{average}} aus {{dayCount}} Check-ins.',
   bestDay:
-    'Dein bester Tag war der {{weekday}}: eine {{score}}, bei einem Schnitt von {{average}}.',
+    'Dein bester Tag war der {{weekday}}: {{score}} von 5 Punkten, bei einem Schnitt von {{average}}.',
   summary: 'Deine Stimmung lag in {{dayCount}} Check-ins im Schnitt bei {{average}} von 5.',
-  topScore_one: 'Dein höchster Wert war eine {{score}}, an {{count}} Tag.',
-  topScore_other: 'Dein höchster Wert war eine {{score}}, an {{count}} Tagen.',
-  sameScore: 'Sie war jedes Mal gleich.',
+  topScore_one: 'Deinen höchsten Wert, {{score}} von 5, hattest du an einem Tag.',
+  topScore_other: 'Deinen höchsten Wert, {{score}} von 5, hattest du an {{count}} Tagen.',
+  sameScore: 'Der Wert war jedes Mal gleich.',
   notCausal: 'Das heißt nicht, dass die Gewohnheit der Grund ist.',
   coaching: {
     linked_habit: {
       1: 'An Tagen mit der Gewohnheit „{{name}}“ war deine Stimmung im Schnitt {{difference}}.',
     },
     gentle_habit: {
-      1: 'Die letzten Tage waren wohl schwer. Mit der Gewohnheit „{{name}}“ sorgst du ein Stück weit für dich.',
+      1: 'Die letzten Tage waren wohl schwer. Mit der Gewohnheit „{{name}}“ kannst du dir etwas Gutes tun.',
     },
     continue_habit: {
       1: 'Bei der Gewohnheit „{{name}}“ bist du gut im Rhythmus: {{doneCount}} von {{scheduledCount}} Mal in den letzten sieben Tagen.',
@@ -49,8 +49,8 @@ export const insightTemplates: Translation['insightTemplates'] = {
     },
     plan_habit: {
       1: 'Die Gewohnheit „{{name}}“ hast du in den letzten sieben Tagen {{doneCount}}-mal abgehakt.',
-      2: 'Die Gewohnheit „{{name}}“ hat in einer Woche {{doneCount}}-mal geklappt, darauf lässt sich aufbauen.',
-      3: 'Die Gewohnheit „{{name}}“ gehörte zu {{doneCount}} der letzten sieben Tage.',
+      2: 'Für die Gewohnheit „{{name}}“ hast du dir zuletzt an {{doneCount}} von 7 Tagen Zeit genommen. Darauf lässt sich aufbauen.',
+      3: 'An {{doneCount}} der letzten sieben Tage hat es mit der Gewohnheit „{{name}}“ geklappt.',
     },
     start_habit: {
       1: 'Die Gewohnheit „{{name}}“ steht auf deiner Liste.',
@@ -69,7 +69,7 @@ export const insightTemplates: Translation['insightTemplates'] = {
       7: 'Überleg kurz, was heute dazwischenkommen könnte und was du dann tust.',
       8: 'Halte heute beim Abhaken kurz inne und spür nach, wie es dir geht.',
       9: 'Stell dir heute einen Wecker dafür, dann musst du nicht daran denken.',
-      10: 'Stell dir kurz vor, wo du heute bist, wenn sie dran ist.',
+      10: 'Stell dir kurz vor, wo du heute sein wirst, wenn es so weit ist.',
       11: 'Überleg dir, was sie heute etwas angenehmer machen würde.',
     },
     rest: {
@@ -82,13 +82,13 @@ export const insightTemplates: Translation['insightTemplates'] = {
     reflect: {
       1: 'Halte heute einmal inne, atme dreimal langsam durch und spür nach, wie es dir geht.',
       2: 'Geh heute fünf Minuten vor die Tür und lass das Handy in der Tasche.',
-      3: 'Schreib heute Abend einen Satz über einen Moment, den du behalten möchtest.',
+      3: 'Schreib heute Abend einen Satz über einen Moment, den du festhalten möchtest.',
       4: 'Melde dich heute bei jemandem, von dem du länger nichts gehört hast.',
       5: 'Such dir eine Kleinigkeit aus, auf die du dich heute freuen kannst.',
     },
     savor: {
       1: 'Du hattest eine gute Woche. Nimm dir heute noch einmal Zeit für etwas, das dir Freude gemacht hat.',
-      2: 'Die letzten Tage sehen gut aus. Schreib auf, was schön war, für Tage, an denen du es brauchst.',
+      2: 'Die letzten Tage waren offenbar gut. Schreib auf, was schön war, für Tage, an denen du es brauchst.',
       3: 'Das war eine gute Zeit. Bedank dich heute bei jemandem, der dabei war.',
       4: 'Deine Stimmung war zuletzt gut. Fotografier heute etwas, das dich lächeln lässt.',
       5: 'Nimm dir nach der guten Woche heute zwei Minuten und plane etwas Schönes für die nächste.',

@@ -27,15 +27,15 @@ export const insights: Translation['insights'] = {
   },
   evidenceMeaning: {
     early:
-      'Das zeigen deine bisherigen Check-ins, ein verlässliches Muster ist es aber nicht. Zufall, der Wochentag oder eine langsame Veränderung deiner Stimmung könnten dahinterstecken. Wir prüfen weiter.',
+      'Das zeigen deine bisherigen Check-ins, ein verlässliches Muster ist es aber nicht. Zufall, der Wochentag oder eine langsame Veränderung deiner Stimmung könnten dahinterstecken. Wir behalten es im Blick.',
     likely:
-      'Reiner Zufall ist das eher nicht. Es zeigt sich in Check-ins aus mindestens drei Wochen, auch wenn man Wochenenden und langsame Veränderungen deiner Stimmung berücksichtigt. Mit mehr Einträgen kann es noch verschwinden.',
+      'Reiner Zufall ist das eher nicht. Das Muster zeigt sich in Check-ins aus mindestens drei Wochen, auch wenn man Wochenenden und langsame Veränderungen deiner Stimmung berücksichtigt. Mit mehr Einträgen kann es noch verschwinden.',
     strong:
-      'Reiner Zufall ist sehr unwahrscheinlich. Es zeigt sich in Check-ins aus mindestens sechs Wochen, auch wenn man Wochenenden und langsame Veränderungen deiner Stimmung berücksichtigt.',
+      'Reiner Zufall ist sehr unwahrscheinlich. Das Muster zeigt sich in Check-ins aus mindestens sechs Wochen, auch wenn man Wochenenden und langsame Veränderungen deiner Stimmung berücksichtigt.',
   },
   patterns: {
     title: 'Was mit deiner Stimmung einhergeht',
-    summary: 'Deine Stimmung an Tagen mit und ohne im Vergleich.',
+    summary: 'Deine Stimmung an Tagen, auf die es zutrifft, im Vergleich zu den übrigen.',
     empty:
       'Noch gibt es nichts zu vergleichen. Hake Gewohnheiten ab und wähle Stichwörter zu deinem Tag, dann erscheinen hier Muster.',
     dayCounts: '{{withCount}} Tage mit, {{withoutCount}} ohne',
@@ -75,7 +75,7 @@ export const insights: Translation['insights'] = {
       none: 'Bisher zeigt sich kein verlässlicher Zusammenhang mit der Stimmung am Folgetag.',
     },
     footnote:
-      'Grundlage sind deine Check-ins vom {{start}} bis {{end}} auf einer Skala von 1 bis 5. Die Zahlen sind gerundet. Ein Muster zeigt, was zusammen auftritt, nicht die Ursache.',
+      'Grundlage sind deine Check-ins vom {{start}} bis zum {{end}} auf einer Skala von 1 bis 5. Die Zahlen sind gerundet. Ein Muster zeigt, was zusammen auftritt, nicht die Ursache.',
   },
   day: {
     habitDone: '{{name}}: erledigt',

@@ -3,6 +3,6 @@ import type { Translation } from '../../translation';
 export const onboarding: Translation['onboarding'] = {
   title: 'Entdecke, was zu deinen guten Tagen gehört',
   subtitle:
-    'Zweimal tippen am Tag, nach einer Woche die erste Erkenntnis. Ohne Konto: Dein Tagebuch bleibt auf deinem Handy.',
+    'Täglich zweimal tippen, und nach einer Woche kommt die erste Erkenntnis. Ohne Konto: Dein Tagebuch bleibt auf deinem Handy.',
   start: 'Los geht’s',
 };

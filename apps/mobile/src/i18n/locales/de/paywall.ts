@@ -9,7 +9,7 @@ export const paywall: Translation['paywall'] = {
     },
     coaching: {
       title: 'Tägliches Coaching',
-      description: 'Ein kleiner Tipp aus deinen letzten 7 Tagen',
+      description: 'Ein kleiner Tipp, passend zu deiner Woche',
     },
     habits: {
       title: 'Beliebig viele Gewohnheiten',
@@ -52,7 +52,7 @@ export const paywall: Translation['paywall'] = {
     pending: 'Die Zahlung oder Freigabe steht noch aus. Danach wird Pro freigeschaltet.',
     cancelled: 'Kauf abgebrochen. Es wurde nichts abgebucht.',
     refused:
-      'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und Zahlungsmethode und versuche es erneut.',
+      'Der Kauf hat nicht geklappt. Prüfe deine Verbindung und Zahlungsmethode und versuche es noch einmal.',
     unconfirmed:
       'Der Kauf hat geklappt, aber Pro ließ sich noch nicht aktivieren. Tippe gleich auf „Käufe wiederherstellen“.',
   },
@@ -61,7 +61,7 @@ export const paywall: Translation['paywall'] = {
     restored: 'Dein Abo wurde wiederhergestellt.',
     notFound: 'Für dieses Store-Konto gibt es kein aktives Abo.',
     failed:
-      'Die Käufe ließen sich nicht wiederherstellen. Prüfe deine Verbindung und versuche es erneut.',
+      'Die Käufe ließen sich nicht wiederherstellen. Prüfe deine Verbindung und versuche es noch einmal.',
   },
   sectionTitle: 'Abo',
   status: {

@@ -6,9 +6,10 @@ export const reminders: Translation['reminders'] = {
   edit: 'Erinnerung um {{time}}',
   remove: 'Erinnerung um {{time}} entfernen',
   time: 'Uhrzeit der Erinnerung',
-  footnote: 'Sind Stimmung und Gewohnheiten für den Tag eingetragen, wirst du nicht mehr erinnert.',
+  footnote:
+    'Ist deine Stimmung eingetragen und alles abgehakt, wirst du an dem Tag nicht mehr erinnert.',
   permissionMissing:
-    'Benachrichtigungen sind für diese App aus, deshalb kommen keine Erinnerungen an.',
+    'Benachrichtigungen sind für diese App ausgeschaltet, deshalb kommen keine Erinnerungen an.',
   allow: 'Jetzt einschalten',
   permissionFailed:
     'Schalte Benachrichtigungen für diese App in den Einstellungen deines Handys ein.',

@@ -17,7 +17,7 @@ export const tags: Translation['tags'] = {
   },
   hidden: 'Ausgeblendet',
   hide: 'Stichwort ausblenden',
-  hideHint: 'Bisherige Tage behalten es',
+  hideHint: 'An bisherigen Tagen bleibt es erhalten',
   error: {
     labelRequired: 'Gib dem Stichwort einen Namen.',
     labelTooLong: 'Verwende höchstens {{maxLength}} Zeichen.',

@@ -4,7 +4,7 @@ export const yearInReview: Translation['yearInReview'] = {
   title: 'Jahresrückblick',
   year: 'Jahr',
   emptyTitle: 'Dein Jahr beginnt mit einem Check-in',
-  emptyMessage: 'Jeder eingetragene Tag bringt hier seine Farbe ein.',
+  emptyMessage: 'Jeder eingetragene Tag erscheint hier in seiner Farbe.',
   heatmapTitle: 'Tag für Tag',
   monthlyTitle: 'Monatsdurchschnitt',
   quarter: {
@@ -23,7 +23,7 @@ export const yearInReview: Translation['yearInReview'] = {
   topHabit: {
     title: 'Top-Gewohnheit',
     summary: 'Die Gewohnheit, die am deutlichsten mit besserer Stimmung einherging.',
-    none: 'In den Check-ins dieses Jahres fällt keine Gewohnheit mit besserer Stimmung auf.',
+    none: 'In diesem Jahr ging keine Gewohnheit deutlich mit besserer Stimmung einher.',
   },
   highlights: 'Höhepunkte',
   bestMonth: 'Bester Monat',
