@@ -9,5 +9,5 @@ export const appLock: TranslationWithoutSingular['appLock'] = {
   lockedTitle: '일기가 잠겨 있어요',
   lockedMessage: '얼굴, 지문 또는 휴대폰 암호로 열어 주세요.',
   unlock: '잠금 해제',
-  prompt: '본인 확인을 해 주세요',
+  prompt: '본인 확인이 필요해요',
 };

@@ -4,13 +4,13 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
   sectionTitle: '내 데이터',
   footnote:
     '백업과 내보낸 파일에는 모든 기록이 암호화되지 않은 채 담겨요. 나만 볼 수 있는 곳에 보관해 주세요.',
-  onboardingTitle: '이미 기록해 오셨나요?',
+  onboardingTitle: '이전 기록이 있나요?',
   import: '다른 앱에서 가져오기',
   importDescription: 'Daylio, Loop, Pixy',
   exportCsv: 'CSV로 내보내기',
   exportCsvDescription: '스프레드시트용',
   exportJson: 'JSON으로 내보내기',
-  fileFailed: '파일을 만들지 못했어요. 휴대폰의 저장 공간을 확인하고 다시 시도해 주세요.',
+  fileFailed: '파일을 만들지 못했어요. 휴대폰의 저장 공간을 확인한 뒤 다시 시도해 주세요.',
   backup: {
     create: '백업 만들기',
     lastCreated: '마지막 파일 생성: {{date}}',
@@ -26,10 +26,10 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     title: '복원',
     row: '백업에서 복원',
     replace: {
-      question: '모든 데이터를 바꿀까요?',
+      question: '모든 데이터를 덮어쓸까요?',
       consequence:
-        '이 휴대폰의 기록이 백업 내용으로 바뀌어요. 다음에 기록을 수정하기 전까지는 되돌릴 수 있어요.',
-      action: '모든 데이터 바꾸기',
+        '이 휴대폰의 기록을 모두 백업 내용으로 덮어써요. 기록을 수정하기 전까지는 되돌릴 수 있어요.',
+      action: '모든 데이터 덮어쓰기',
     },
     fresh: {
       question: '이 백업을 복원할까요?',
@@ -39,7 +39,7 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     progress: '복원 중…',
     done: '백업을 복원했어요',
     writeFailed:
-      '완료하지 못했고, 바뀐 내용은 없어요. 휴대폰의 저장 공간을 확인하고 다시 시도해 주세요.',
+      '완료하지 못했어요. 바뀐 내용은 없어요. 휴대폰의 저장 공간을 확인한 뒤 다시 시도해 주세요.',
     rejectedTitle: '이 파일은 복원할 수 없어요',
     otherAppTitle: '다른 앱의 파일이에요',
     nothingChanged: '바뀐 내용은 없어요.',
@@ -48,7 +48,7 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
   },
   summary: {
     inFile: '백업에 담긴 기록',
-    toReplace: '이 휴대폰에서 바뀔 기록',
+    toReplace: '이 휴대폰에서 지워질 기록',
     onPhone: '지금 이 휴대폰의 기록',
     dateRange: '{{start}} ~ {{end}}',
     moodEntryCount: '기분 기록',
@@ -59,7 +59,7 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
   undo: {
     action: '복원 되돌리기',
     availability: '기록을 수정하기 전까지 가능해요',
-    hint: '기록을 수정하기 전까지는 여기나 설정에서 되돌릴 수 있어요.',
+    hint: '기록을 수정하기 전까지는 이 화면이나 설정에서 되돌릴 수 있어요.',
     question: '복원을 되돌릴까요?',
     consequence: '기록이 복원하기 전 상태로 돌아가요.',
     done: '이전 데이터로 되돌렸어요.',
@@ -76,10 +76,10 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     otherApp: '백업은 아니지만 가져올 수 있어요. 가져오면 파일의 기록이 내 기록에 더해져요.',
     notBackup:
       '이 앱의 백업이 아니에요. 이름이 ‘mood-journal-backup’으로 시작하는 파일을 찾아보세요.',
-    newerVersion: '더 새로운 버전의 앱에서 만든 백업이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
+    newerVersion: '더 높은 버전의 앱에서 만든 백업이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
     invalidTable: '‘{{table}}’ 테이블이 없거나 손상됐어요.',
     invalidRecord: '‘{{table}}’ 테이블의 {{row}}번째 행에 빠졌거나 잘못된 값이 있어요.',
-    duplicateId: '‘{{table}}’ 테이블의 {{row}}번째 행이 앞의 행과 ID가 같아요.',
+    duplicateId: '‘{{table}}’ 테이블의 {{row}}번째 행에서 ID가 중복돼요.',
     duplicateDate: '‘{{table}}’ 테이블의 {{row}}번째 행에서 날짜({{date}})가 중복돼요.',
     orphanLog: '‘{{table}}’ 테이블의 {{row}}번째 행이 파일에 없는 습관의 기록이에요.',
   },
@@ -93,6 +93,6 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     fieldLabel: '확인을 위해 {{word}}를 입력해 주세요',
     action: '모두 삭제',
     done: '모든 데이터를 삭제했어요.',
-    failed: '일부를 삭제하지 못했어요. 휴대폰의 저장 공간을 확인하고 다시 시도해 주세요.',
+    failed: '일부를 삭제하지 못했어요. 휴대폰의 저장 공간을 확인한 뒤 다시 시도해 주세요.',
   },
 };

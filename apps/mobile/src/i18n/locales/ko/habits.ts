@@ -22,7 +22,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
     title: '습관 무제한',
     reached: '무료 플랜에서는 습관을 {{limit}}개까지 쓸 수 있어요.',
     exceeded:
-      '무료 플랜에서는 처음 {{limit}}개 습관만 체크하고 수정할 수 있어요. 순서를 바꾸거나 보관해서 골라 보세요.',
+      '무료 플랜에서는 위에서부터 습관 {{limit}}개만 체크하고 수정할 수 있어요. 순서를 바꾸거나 보관해서 골라 보세요.',
   },
   reorder: {
     start: '습관 순서 바꾸기',
@@ -46,7 +46,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
   },
   detail: {
     currentStreak: '현재 연속 기록',
-    bestStreak: '최고 연속 기록',
+    bestStreak: '최장 연속 기록',
     completionRate: '달성률',
     archive: '보관하기',
     archiveHint: '습관을 잠시 쉬어요. 지난 기록과 연속 기록은 그대로 남아요.',
@@ -72,7 +72,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
     blue: '파랑',
     teal: '청록',
     green: '초록',
-    amber: '황토',
+    amber: '호박색',
     rose: '분홍',
   },
   icon: {

@@ -17,10 +17,10 @@ export const importData: TranslationWithoutSingular['importData'] = {
     chooseFile: '파일 선택',
   },
   moods: {
-    title: '기분 맞추기',
+    title: '기분 연결하기',
     description: '파일에는 이 기분들의 이름만 있어요. 각각 가장 가까운 표정을 골라 주세요.',
     progress: '{{totalCount}}개 중 {{scoredCount}}개 선택',
-    edit: '기분 다시 맞추기',
+    edit: '기분 연결 수정',
   },
   preview: {
     title: '{{appName}} 기록',
@@ -40,12 +40,12 @@ export const importData: TranslationWithoutSingular['importData'] = {
     photos: '사진 등 첨부 파일',
     goals: '목표(연결된 활동은 아래에서 습관으로 바꿀 수 있어요)',
     extraFields: '척도, 수면, 장소 등 추가 정보',
-    amounts: '수치형 습관의 수치(완료한 날은 가져와요)',
+    amounts: '수치로 기록한 습관의 값(완료한 날은 가져와요)',
   },
   activities: {
     title_other: '활동 {{count}}개',
     description:
-      '태그가 되어 기분과 어떤 관련이 있는지 볼 수 있어요. 감정이나 습관으로 바꾸려면 눌러 주세요.',
+      '활동은 태그로 추가돼서 기분과 어떤 관련이 있는지 볼 수 있어요. 감정이나 습관으로 바꾸려면 눌러 주세요.',
     habitHint: '매일 체크하는 습관이 돼요. 이 활동을 한 날은 완료로 표시돼요.',
     habit: '습관',
     dayCount_other: '{{formattedCount}}일',
@@ -65,7 +65,7 @@ export const importData: TranslationWithoutSingular['importData'] = {
   error: {
     unknownFormat:
       'Daylio 백업이나 CSV, Loop Habit Tracker zip, Pixy JSON이나 CSV 파일이 아니에요. 스프레드시트에서 수정했다면 머리글 행을 포함해 CSV로 저장해 주세요.',
-    ownBackup: '이 앱의 백업 파일이에요. 대신 복원할 수 있어요.',
+    ownBackup: '이 앱의 백업 파일이에요. 가져오기 대신 복원을 이용해 주세요.',
     databaseFile: '데이터베이스 백업 파일이에요. Loop Habit Tracker에서 CSV로 내보내 주세요.',
     notUtf8:
       'UTF-8로 저장된 파일이 아니에요. 원본 파일을 쓰거나 ‘CSV UTF-8’ 형식으로 다시 저장해 주세요.',

@@ -2,9 +2,9 @@ import type { TranslationWithoutSingular } from '../../translation';
 
 export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = {
   factor:
-    '{{condition}} 날에는 기분이 평균 {{difference}}(해당 {{withCount}}일, 그 외 {{withoutCount}}일).',
+    '{{condition}} 날에는 기분이 평균 {{difference}}(해당하는 날 {{withCount}}일, 아닌 날 {{withoutCount}}일).',
   next_day:
-    '{{condition}} 날의 다음 날에는 기분이 평균 {{difference}}(해당 {{withCount}}일, 그 외 {{withoutCount}}일).',
+    '{{condition}} 다음 날에는 기분이 평균 {{difference}}(해당하는 날 {{withCount}}일, 아닌 날 {{withoutCount}}일).',
   condition: {
     habit: '‘{{name}}’ 습관을 실천한',
     tag: '‘{{name}}’ 태그를 붙인',
@@ -20,15 +20,14 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
   },
   moodChange: '그 주의 기분은 평균 {{average}}점으로, 이전 몇 주보다 {{difference}}.',
   habitChange_zero:
-    '그 주에는 ‘{{name}}’ 습관을 쉬어 갔어요. 전주에는 {{previousCount}}일 실천했어요.',
+    '그 주에는 ‘{{name}}’ 습관을 쉬어 갔어요. 그 전 주에는 {{previousCount}}일 실천했어요.',
   habitChange_other:
-    '그 주에는 ‘{{name}}’ 습관을 {{count}}일 실천했어요. 전주에는 {{previousCount}}일이었어요.',
+    '그 주에는 ‘{{name}}’ 습관을 {{count}}일 실천했어요. 그 전 주에는 {{previousCount}}일이었어요.',
   stableWeekday:
-    '지금까지는 {{weekday}}의 기분이 가장 안정적이었어요. {{dayCount}}번 기록한 평균은 {{average}}점이에요.',
-  bestDay:
-    '기분 점수가 가장 높았던 날은 {{weekday}}로, {{score}}점이었어요. 평균은 {{average}}점이에요.',
+    '지금까지는 {{weekday}}에 기분이 가장 안정적이었어요. {{dayCount}}번 기록했고, 평균은 {{average}}점이에요.',
+  bestDay: '{{weekday}}에 기분 점수가 {{score}}점으로 가장 높았어요. 평균은 {{average}}점이었어요.',
   summary: '{{dayCount}}일 동안 기록한 기분은 5점 만점에 평균 {{average}}점이었어요.',
-  topScore_other: '가장 높은 점수인 {{score}}점을 {{count}}일 기록했어요.',
+  topScore_other: '가장 높은 점수는 {{score}}점이었고, 그런 날이 {{count}}일 있었어요.',
   sameScore: '매번 같은 점수였어요.',
   notCausal: '이 습관이 원인이라는 뜻은 아니에요.',
   coaching: {
@@ -40,16 +39,16 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
     },
     continue_habit: {
       1: '‘{{name}}’ 습관을 잘 이어 가고 있어요. 지난 7일 동안 {{scheduledCount}}번 중 {{doneCount}}번 실천했어요.',
-      2: '‘{{name}}’ 습관이 순조로워요. 최근 일주일 동안 계획한 {{scheduledCount}}일 중 {{doneCount}}일을 지켰어요.',
+      2: '‘{{name}}’ 습관을 잘 지키고 있어요. 최근 일주일 동안 계획한 {{scheduledCount}}일 중 {{doneCount}}일 실천했어요.',
       3: '지난 7일 중 {{doneCount}}일 동안 ‘{{name}}’ 습관을 꾸준히 지켰어요.',
     },
     plan_habit: {
       1: '지난 7일 동안 ‘{{name}}’ 습관을 {{doneCount}}번 체크했어요.',
-      2: '최근 일주일 동안 ‘{{name}}’ 습관을 {{doneCount}}번 실천했어요. 좋은 발판이에요.',
-      3: '지난 7일 중 {{doneCount}}일을 ‘{{name}}’ 습관과 함께했어요.',
+      2: '최근 일주일 동안 ‘{{name}}’ 습관을 {{doneCount}}번 실천했어요. 여기서부터 차근차근 이어 가면 돼요.',
+      3: '지난 7일 중 {{doneCount}}일은 ‘{{name}}’ 습관을 실천했어요.',
     },
     start_habit: {
-      1: '목록에 ‘{{name}}’ 습관이 있어요.',
+      1: '‘{{name}}’ 습관이 예정되어 있어요.',
       2: '‘{{name}}’ 습관을 실천할 새로운 기회예요.',
       3: '‘{{name}}’ 습관을 실천하기 좋은 날이에요.',
     },
@@ -69,10 +68,10 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
       11: '오늘 조금 더 즐겁게 할 방법을 하나 생각해 보세요.',
     },
     rest: {
-      1: '요 며칠 힘들었던 것 같아요. 오늘은 아무것도 하지 않는 10분을 가져 보세요.',
+      1: '요 며칠 힘들었던 것 같아요. 오늘은 10분만 아무것도 하지 않고 쉬어 보세요.',
       2: '힘든 시간이 이어졌네요. 오늘은 마음 편한 사람에게 짧은 메시지를 보내 보세요.',
       3: '지친 날들 뒤에는 작은 일도 소중해요. 오늘은 따뜻한 음료를 천천히 마셔 보세요.',
-      4: '요즘 가라앉은 날이 많았어요. 오늘은 햇빛을 몇 분 쬐는 것도 좋은 목표예요.',
+      4: '요즘 기분이 가라앉은 날이 많았어요. 오늘은 햇빛을 몇 분 쬐는 것도 좋은 목표예요.',
       5: '쉽지 않은 한 주였어요. 오늘은 친한 친구에게 하듯 나에게 말을 건네 보세요.',
     },
     reflect: {
@@ -87,7 +86,7 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
       2: '요 며칠 기분이 좋았네요. 필요한 날 꺼내 볼 수 있게 좋았던 일을 적어 두세요.',
       3: '좋은 날들이 이어졌어요. 오늘은 함께해 준 사람에게 고마움을 전해 보세요.',
       4: '요즘 기분이 좋은 편이에요. 오늘은 미소 짓게 하는 것을 사진으로 남겨 보세요.',
-      5: '좋은 한 주를 보냈으니, 오늘 2분만 내어 다음 주의 즐거운 일을 계획해 보세요.',
+      5: '좋은 한 주를 보냈으니, 오늘 2분만 시간을 내서 다음 주의 즐거운 일을 계획해 보세요.',
     },
   },
 };

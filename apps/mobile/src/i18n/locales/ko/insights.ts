@@ -4,7 +4,8 @@ export const insights: TranslationWithoutSingular['insights'] = {
   checkIn: '오늘 기분 기록하기',
   progress: {
     title: '{{logged}}/{{total}}일 기록',
-    remaining_other: '{{count}}일만 더 기록하면 첫 인사이트를 받아요. 연속이 아니어도 괜찮아요.',
+    remaining_other:
+      '{{count}}일만 더 기록하면 첫 인사이트를 볼 수 있어요. 연속이 아니어도 괜찮아요.',
   },
   heatmapTitle: '최근 28일',
   noCheckIns: '기록 없음',
@@ -22,14 +23,14 @@ export const insights: TranslationWithoutSingular['insights'] = {
   },
   evidenceMeaning: {
     early:
-      '지금까지의 기록은 이렇지만, 믿을 만한 패턴은 아니에요. 우연이거나 요일, 서서히 달라진 기분 때문일 수 있어요. 계속 살펴볼게요.',
+      '지금까지의 기록에서 보이는 차이지만, 아직 믿을 만한 패턴은 아니에요. 우연일 수도 있고, 요일이나 서서히 달라지는 기분 때문일 수도 있어요. 계속 살펴볼게요.',
     likely:
-      '우연만으로 보기는 어려워요. 3주 분량 이상의 기록에서, 주말과 서서히 달라진 기분을 감안해도 나타나요. 기록이 더 쌓이면 사라질 수도 있어요.',
+      '우연만으로 보기는 어려워요. 3주 이상 쌓인 기록에서 주말과 완만한 기분 변화를 감안해도 나타나는 차이예요. 기록이 더 쌓이면 사라질 수도 있어요.',
     strong:
-      '우연일 가능성은 매우 낮아요. 6주 분량 이상의 기록에서, 주말과 서서히 달라진 기분을 감안해도 나타나요.',
+      '우연일 가능성은 매우 낮아요. 6주 이상 쌓인 기록에서 주말과 완만한 기분 변화를 감안해도 나타나는 차이예요.',
   },
   patterns: {
-    title: '기분과 함께 나타나는 것',
+    title: '기분과 관련 있는 것',
     summary: '각 항목에 해당하는 날과 아닌 날의 기분을 비교했어요.',
     empty:
       '아직 비교할 내용이 없어요. 습관을 체크하고 한 일을 태그로 남기면 여기에 패턴이 나타나요.',
@@ -40,7 +41,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     noDifference: '아직 차이가 없어요',
   },
   unqualified: {
-    missing: '비교에 부족한 기록: {{days}}',
+    missing: '비교하려면 더 필요해요: {{days}}',
     footnote:
       '비교하려면 습관을 실천한 날 {{minimum}}일과 하지 않은 날 {{minimum}}일의 기분 기록이 필요해요. 그렇다고 일부러 습관을 거를 필요는 없어요.',
   },
@@ -58,7 +59,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     title: '패턴',
     unavailable: '기록이 부족해요',
     sameDay: {
-      title: '같은 날',
+      title: '당일',
       higher: '이런 날에는 기분이 평균 {{gap}}점 높았어요.',
       lower: '이런 날에는 기분이 평균 {{gap}}점 낮았어요.',
       none: '해당하는 날과 아닌 날의 기분이 비슷했어요.',

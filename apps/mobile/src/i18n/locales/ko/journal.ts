@@ -12,7 +12,7 @@ export const journal: TranslationWithoutSingular['journal'] = {
   deleteMessage: '삭제하면 되돌릴 수 없어요.',
   search: '일기 검색',
   emptyTitle: '아직 일기가 없어요',
-  emptyMessage: '오늘에 대한 한 문장이면 충분해요.',
+  emptyMessage: '오늘 하루를 한 문장으로 남겨 보세요.',
   goToToday: '오늘 화면으로 가기',
   noMatchTitle: '검색 결과가 없어요',
   noMatchMessage: '다른 단어나 단어의 일부로 검색해 보세요.',

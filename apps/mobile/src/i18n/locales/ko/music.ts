@@ -19,7 +19,7 @@ export const music: TranslationWithoutSingular['music'] = {
   },
   open: 'Spotify에서 열기',
   privacyNote: '플레이리스트 검색이 열려요. Spotify에는 검색어만 전달돼요.',
-  openFailed: 'Spotify를 열 수 없어요. Spotify나 브라우저가 설치되어 있는지 확인해 주세요.',
+  openFailed: 'Spotify를 열지 못했어요. Spotify나 브라우저가 설치되어 있는지 확인해 주세요.',
   emptyTitle: '오늘 기분은 어때요?',
   emptyMessage: '기분을 기록하면 어울리는 음악을 추천해 드려요.',
   checkIn: '기분 기록하기',

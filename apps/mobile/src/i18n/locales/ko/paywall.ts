@@ -17,7 +17,7 @@ export const paywall: TranslationWithoutSingular['paywall'] = {
     },
     report: {
       title: '월간 PDF 리포트',
-      description: '보관하거나 인쇄하거나 공유하기',
+      description: '보관, 인쇄, 공유까지 간편하게',
     },
     ads: {
       title: '광고 없음',
@@ -52,7 +52,8 @@ export const paywall: TranslationWithoutSingular['paywall'] = {
     pending: '결제 또는 승인을 기다리고 있어요. 완료되면 바로 Pro를 쓸 수 있어요.',
     cancelled: '구매를 취소했어요. 요금은 청구되지 않았어요.',
     refused: '구매하지 못했어요. 인터넷 연결과 결제 수단을 확인한 뒤 다시 시도해 주세요.',
-    unconfirmed: '구매는 완료됐지만 아직 Pro를 켜지 못했어요. 잠시 후 ‘구매 복원’을 눌러 주세요.',
+    unconfirmed:
+      '구매는 완료됐지만 아직 Pro가 적용되지 않았어요. 잠시 후 ‘구매 복원’을 눌러 주세요.',
   },
   restore: {
     label: '구매 복원',
@@ -64,7 +65,7 @@ export const paywall: TranslationWithoutSingular['paywall'] = {
   status: {
     free: {
       title: '무료 플랜',
-      description: '기분, 일기, 습관 {{habitLimit}}개까지',
+      description: '기분 기록, 일기, 습관 최대 {{habitLimit}}개',
     },
     trial: {
       title: 'Pro 무료 체험 중',

@@ -12,5 +12,5 @@ export const reminders: TranslationWithoutSingular['reminders'] = {
   permissionFailed: '휴대폰 설정에서 이 앱의 알림을 켜 주세요.',
   scheduleFailed: '알림을 업데이트하지 못했어요. 나중에 다시 시도할게요.',
   notificationTitle: '오늘 기분은 어때요?',
-  notificationBody: '잠깐 오늘 하루를 돌아봐요.',
+  notificationBody: '잠깐 오늘 하루를 돌아보세요.',
 };

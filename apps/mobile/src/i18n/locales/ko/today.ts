@@ -7,7 +7,7 @@ export const today: TranslationWithoutSingular['today'] = {
   previousDay: '이전 날',
   nextDay: '다음 날',
   backToToday: '오늘로 돌아가기',
-  logYesterday: '아직 안 주무세요? 어제 기록하기',
+  logYesterday: '아직 안 잤나요? 어제 기록하기',
   questionToday: '오늘 기분은 어때요?',
   questionPast: '그날 기분은 어땠어요?',
   saved: '저장됨',
@@ -19,7 +19,7 @@ export const today: TranslationWithoutSingular['today'] = {
   fewerTags: '접기',
   habitsTitle: '습관',
   addFirstHabit: '첫 습관 추가하기',
-  addFirstHabitHint: '기분 좋은 날에 무엇이 함께하는지 알아봐요',
+  addFirstHabitHint: '기분 좋은 날에 무엇이 함께하는지 알아보세요',
   noHabitsDue: '이날 예정된 습관이 없어요',
   music: '기분에 맞는 음악',
 };

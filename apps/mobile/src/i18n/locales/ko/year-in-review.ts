@@ -22,13 +22,13 @@ export const yearInReview: TranslationWithoutSingular['yearInReview'] = {
   topHabit: {
     title: '최고의 습관',
     summary: '좋은 기분과 가장 뚜렷하게 함께 나타난 습관이에요.',
-    none: '이 해의 기록에서는 좋은 기분과 함께 나타난 습관이 보이지 않아요.',
+    none: '이 연도의 기록에서는 좋은 기분과 뚜렷하게 관련된 습관이 보이지 않아요.',
   },
   highlights: '하이라이트',
   bestMonth: '기분이 가장 좋았던 달',
   bestMonthValue: '{{month}} · 평균 {{average}}점',
   checkInStreak: '기분 최장 연속 기록',
   habitStreak: '습관 최장 연속 기록',
-  topTags: '가장 많이 쓴 태그',
+  topTags: '자주 쓴 태그',
   days_other: '{{count}}일',
 };
