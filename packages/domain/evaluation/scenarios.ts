@@ -1,6 +1,6 @@
 import type { Weekday } from '../src';
 
-export interface SimulatedDay {
+interface SimulatedDay {
   weekday: Weekday;
   /** 0 on the first day of the diary, 1 on the last. */
   progress: number;

@@ -6,7 +6,7 @@ const LONG_WINDOW_DAY_COUNT = 28;
 const MIN_DAY_COUNT_FOR_LONG_WINDOW = 120;
 const MIN_WINDOW_SCORE_COUNT = 3;
 
-export interface TrendPoint {
+interface TrendPoint {
   date: LocalDate;
   /** The mean of the window that ends on `date`; null if the window has too few scores. */
   meanScore: number | null;

@@ -7,7 +7,7 @@ const MONTHS_PER_QUARTER = 3;
 /** The logged days that a month or a quarter needs before it is compared with another. */
 export const MIN_REVIEW_PERIOD_DAY_COUNT = 7;
 
-export interface QuarterSummary extends ScoreSummary {
+interface QuarterSummary extends ScoreSummary {
   quarter: (typeof QUARTERS)[number];
 }
 

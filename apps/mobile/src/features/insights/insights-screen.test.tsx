@@ -93,6 +93,13 @@ describe('the bars', () => {
     expect(bar.getByText('3 days with, 3 without')).toBeOnTheScreen();
   });
 
+  it('describe a zero gap as no difference', async () => {
+    await openInsights(buildRunRecords([3, 3, 3, 3, 3, 3], [1, 1, 1]));
+
+    const bar = within(await screen.findByRole('button', { name: 'No difference so far' }));
+    expect(bar.getByText('0.0')).toBeOnTheScreen();
+  });
+
   it('format the gap in the app’s language', async () => {
     await openInsights(buildEarlyRecords(), { language: 'de' });
 
