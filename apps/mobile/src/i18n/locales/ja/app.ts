@@ -24,7 +24,7 @@ export const app: TranslationWithoutSingular['app'] = {
   keepEditing: '編集を続ける',
   openFailedTitle: '記録を開けませんでした',
   openFailedMessage:
-    '何も削除されていません。端末の空き容量とアプリが最新かどうかを確認して、もう一度お試しください。',
+    '何も削除されていません。端末に空き容量があるか、アプリが最新かを確認して、もう一度お試しください。',
   errorTitle: '問題が発生しました',
   errorMessage: '保存した内容はすべて端末に残っています。',
 };

@@ -18,7 +18,7 @@ export const challenges: TranslationWithoutSingular['challenges'] = {
     mood_total: '合計{{target}}日、気分を記録する',
     sleep_days: '7時間以上の睡眠を{{target}}日とる',
   },
-  progress: '{{target}}日中{{progress}}日',
+  progress: '{{progress}}/{{target}}日',
   startedOn: '{{date}}から',
   completed: '達成',
   start: '始める',

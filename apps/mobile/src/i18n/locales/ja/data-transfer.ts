@@ -1,10 +1,10 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
 export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
-  sectionTitle: 'あなたのデータ',
+  sectionTitle: 'データ',
   footnote:
     'バックアップや書き出したファイルには、すべての記録が暗号化されずに含まれます。自分だけが見られる場所に保管してください。',
-  onboardingTitle: 'これまでの記録がありますか？',
+  onboardingTitle: 'これまでの記録はありますか？',
   import: 'ほかのアプリから取り込む',
   importDescription: 'Daylio、Loop、Pixy',
   exportCsv: 'CSVで書き出す',
@@ -28,16 +28,16 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     replace: {
       question: 'すべてのデータを置き換えますか？',
       consequence:
-        'この端末の記録がバックアップの内容に置き換わります。次に記録を変更するまでは元に戻せます。',
+        'この端末の記録はすべて、バックアップの内容に置き換わります。次に記録を変更するまでは元に戻せます。',
       action: 'すべて置き換える',
     },
     fresh: {
-      question: 'このバックアップを復元しますか？',
+      question: 'このバックアップから復元しますか？',
       consequence: 'この端末にはまだ記録がないため、失われるものはありません。',
       action: '復元する',
     },
-    progress: '復元しています…',
-    done: 'バックアップを復元しました',
+    progress: '復元中…',
+    done: 'バックアップから復元しました',
     writeFailed:
       '完了できませんでした。データは変更されていません。端末の空き容量を確認して、もう一度お試しください。',
     rejectedTitle: 'このファイルは復元できません',
@@ -68,7 +68,7 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     unreadable:
       'ファイルを読み込めませんでした。クラウド上にある場合は、先に端末へダウンロードしてください。',
     tooLarge:
-      'バックアップの上限である{{limit}} MBを超えています。正しいファイルか確認してください。',
+      'バックアップの上限である{{limit}}MBを超えています。正しいファイルか確認してください。',
     notUtf8:
       '別の文字コードで保存されています。元のバックアップを使うか、UTF-8で保存し直してください。',
     notJson:
@@ -81,7 +81,7 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
     newerVersion:
       '新しいバージョンのアプリで作成されています。アプリを更新してから、もう一度お試しください。',
     invalidTable: 'テーブル「{{table}}」がないか、壊れています。',
-    invalidRecord: 'テーブル「{{table}}」の{{row}}行目に、不足しているか正しくない値があります。',
+    invalidRecord: 'テーブル「{{table}}」の{{row}}行目で、値が欠けているか、正しくありません。',
     duplicateId: 'テーブル「{{table}}」の{{row}}行目のIDが、前の行と重複しています。',
     duplicateDate: 'テーブル「{{table}}」の{{row}}行目で、日付（{{date}}）が重複しています。',
     orphanLog: 'テーブル「{{table}}」の{{row}}行目は、ファイルにない習慣の記録です。',

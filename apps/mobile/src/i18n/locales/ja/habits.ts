@@ -19,7 +19,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
   archivedTitle: 'アーカイブした習慣',
   readOnly: '閲覧のみ',
   limit: {
-    title: '習慣を無制限に',
+    title: '習慣の数が無制限',
     reached: '無料プランで使える習慣は{{limit}}個までです。',
     exceeded:
       '無料プランでチェックや編集ができるのは、上から{{limit}}個の習慣です。並べ替えやアーカイブで選べます。',
@@ -58,7 +58,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
   calendar: {
     previousMonth: '前の月',
     nextMonth: '次の月',
-    summary_other: '{{count}}日中{{doneCount}}日',
+    summary_other: '{{doneCount}}/{{count}}日達成',
     editHint: '今日と過去7日間は、タップして変更できます。',
     status: {
       done: '達成',
@@ -72,7 +72,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
     blue: '青',
     teal: '青緑',
     green: '緑',
-    amber: '琥珀',
+    amber: '琥珀色',
     rose: 'ピンク',
   },
   icon: {

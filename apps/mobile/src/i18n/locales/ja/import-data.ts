@@ -2,10 +2,10 @@ import type { TranslationWithoutSingular } from '../../translation';
 
 export const importData: TranslationWithoutSingular['importData'] = {
   title: '取り込み',
-  continue: '続ける',
+  continue: '次へ',
   reading: 'ファイルを読み込んでいます…',
   rejectedTitle: 'このファイルは取り込めません',
-  restoreInstead: 'このバックアップを復元',
+  restoreInstead: 'このバックアップから復元',
   instructions: {
     title: 'これまでの記録も一緒に',
     description:
@@ -17,17 +17,18 @@ export const importData: TranslationWithoutSingular['importData'] = {
     chooseFile: 'ファイルを選ぶ',
   },
   moods: {
-    title: '気分を対応させる',
+    title: '気分の割り当て',
     description:
-      'ファイルには、これらの気分の名前しかありません。それぞれに一番近い顔を選んでください。',
+      'ファイルには、これらの気分の名前しかありません。それぞれにいちばん近い表情を選んでください。',
     progress: '{{totalCount}}件中{{scoredCount}}件を選択済み',
-    edit: '気分の対応を見直す',
+    edit: '気分の割り当てを見直す',
   },
   preview: {
     title: '{{appName}}の記録',
     description: 'すでにある記録はそのまま残ります。',
     additions: '追加される記録',
-    habitLimit: '習慣はすべて取り込まれます。無料プランでチェックできるのは最初の{{limit}}件です。',
+    habitLimit:
+      '習慣はすべて取り込まれます。無料プランでチェックできるのは上から{{limit}}個までです。',
     nothingNew: 'このファイルに新しい記録はありません。',
     action: '記録に追加する',
     progress: '取り込み中…',
@@ -41,12 +42,12 @@ export const importData: TranslationWithoutSingular['importData'] = {
     photos: '写真などの添付ファイル',
     goals: '目標（関連する活動は下で習慣にできます）',
     extraFields: 'スケール、睡眠、場所などの追加情報',
-    amounts: '数値で記録した習慣の数値（達成日は取り込まれます）',
+    amounts: '習慣に記録した数値（達成日は取り込まれます）',
   },
   activities: {
     title_other: '{{count}}件の活動',
     description:
-      'タグになり、気分との関係を見られます。タップすると「気持ち」や「習慣」に変更できます。',
+      'タグとして取り込まれ、気分との関係がわかります。タップすると「気持ち」や「習慣」に変更できます。',
     habitHint: '毎日チェックする習慣になります。この活動をした日は達成として記録されます。',
     habit: '習慣',
     dayCount_other: '{{formattedCount}}日',
@@ -54,19 +55,19 @@ export const importData: TranslationWithoutSingular['importData'] = {
   weekdays: {
     title: 'どの曜日にしますか？',
     description:
-      'このアプリの習慣は曜日で繰り返します。よく実行していた曜日を選んであります。スキップした日や予定外の日は未達成になりません。',
+      'このアプリの習慣は、決まった曜日に繰り返します。よく実行していた曜日を選んであります。スキップした日や予定外の日は未達成になりません。',
     frequency_other: 'これまで：{{dayCount}}日に{{count}}回',
   },
   result: {
     title: '記録を取り込みました',
     additions: '追加された記録',
-    openInsights: '自分のパターンを見る',
+    openInsights: '自分の傾向を見る',
     openHabits: '習慣を見る',
   },
   error: {
     unknownFormat:
       'Daylio（バックアップ、CSV）、Loop Habit Tracker（zip）、Pixy（JSON、CSV）のファイルではありません。表計算ソフトで編集した場合は、見出し行を残してCSVで保存してください。',
-    ownBackup: 'このアプリのバックアップです。取り込みではなく、復元できます。',
+    ownBackup: 'このアプリのバックアップです。取り込みの代わりに復元をご利用ください。',
     databaseFile: 'データベースのバックアップです。Loop Habit TrackerでCSVを書き出してください。',
     notUtf8:
       '文字コードがUTF-8ではありません。元のファイルを使うか、「CSV UTF-8」で保存し直してください。',

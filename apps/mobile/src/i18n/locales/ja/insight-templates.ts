@@ -2,60 +2,61 @@ import type { TranslationWithoutSingular } from '../../translation';
 
 export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = {
   factor:
-    '{{condition}}日は、気分が平均で{{difference}}なっていました（該当{{withCount}}日、それ以外{{withoutCount}}日）。',
+    '{{condition}}日は、気分が平均で{{difference}}でした（あり{{withCount}}日、なし{{withoutCount}}日）。',
   next_day:
-    '{{condition}}日の翌日は、気分が平均で{{difference}}なっていました（該当{{withCount}}日、それ以外{{withoutCount}}日）。',
+    '{{condition}}日の翌日は、気分が平均で{{difference}}でした（あり{{withCount}}日、なし{{withoutCount}}日）。',
   condition: {
-    habit: '習慣「{{name}}」ができた',
+    habit: '習慣「{{name}}」を達成した',
     tag: 'タグ「{{name}}」を付けた',
-    sleep: '{{hours}}時間以上眠って起きた',
+    sleep: '睡眠が{{hours}}時間以上だった',
     steps: '{{steps}}歩以上歩いた',
   },
-  higher: '{{gap}}ポイント高く',
-  lower: '{{gap}}ポイント低く',
+  higher: '{{gap}}ポイント高め',
+  lower: '{{gap}}ポイント低め',
   evidence: {
     early: 'まだ偶然かもしれないので、引き続き見ていきます。',
-    likely: 'おそらく偶然ではなさそうです。',
+    likely: '偶然ではなさそうです。',
     strong: '偶然の可能性はとても低いです。',
   },
-  moodChange: 'その週の気分は平均{{average}}で、それまでの数週間より{{difference}}なっていました。',
+  moodChange: 'その週の気分は平均{{average}}で、それまでの数週間より{{difference}}でした。',
   habitChange_zero:
-    'その週は習慣「{{name}}」をお休みしました。前の週は{{previousCount}}日できていました。',
+    'その週は習慣「{{name}}」をお休みしました。前の週は{{previousCount}}日達成していました。',
   habitChange_other:
-    'その週は習慣「{{name}}」が{{count}}日できました。前の週は{{previousCount}}日でした。',
+    'その週は習慣「{{name}}」を{{count}}日達成しました。前の週は{{previousCount}}日でした。',
   stableWeekday:
     'これまでのところ、気分がいちばん安定しているのは{{weekday}}です。{{dayCount}}回の記録で平均{{average}}でした。',
-  bestDay: '気分がいちばん高かったのは{{weekday}}で、{{score}}でした。平均は{{average}}です。',
+  bestDay:
+    '気分がいちばんよかったのは{{weekday}}で、5段階の{{score}}でした。平均は{{average}}です。',
   summary: '記録した{{dayCount}}日間の気分は、5段階で平均{{average}}でした。',
-  topScore_other: '最高は{{score}}で、{{count}}日ありました。',
+  topScore_other: 'いちばん高いスコアは{{score}}で、該当する日は{{count}}日でした。',
   sameScore: '毎回同じ気分でした。',
   notCausal: 'この習慣が原因だという意味ではありません。',
   coaching: {
     linked_habit: {
-      1: '習慣「{{name}}」ができた日は、気分が平均で{{difference}}なっています。',
+      1: '習慣「{{name}}」ができた日は、気分が平均で{{difference}}です。',
     },
     gentle_habit: {
       1: 'ここ数日は大変だったようですね。習慣「{{name}}」を続けることも、自分をいたわる小さな方法です。',
     },
     continue_habit: {
-      1: '習慣「{{name}}」はいいリズムです。この7日間で{{scheduledCount}}回中{{doneCount}}回できました。',
+      1: '習慣「{{name}}」をいいペースで続けています。この7日間で{{scheduledCount}}回中{{doneCount}}回できました。',
       2: '習慣「{{name}}」は順調です。この1週間、予定した{{scheduledCount}}日のうち{{doneCount}}日できました。',
       3: 'この7日間のうち{{doneCount}}日、習慣「{{name}}」を続けられました。',
     },
     plan_habit: {
       1: 'この7日間で、習慣「{{name}}」に{{doneCount}}回チェックを付けました。',
-      2: 'この1週間で習慣「{{name}}」が{{doneCount}}回できました。いい土台です。',
-      3: 'この7日間のうち{{doneCount}}日は、習慣「{{name}}」ができた日でした。',
+      2: 'この1週間で、習慣「{{name}}」を{{doneCount}}回達成しました。ここから少しずつ積み重ねていけます。',
+      3: 'この7日間のうち{{doneCount}}日、習慣「{{name}}」に取り組みました。',
     },
     start_habit: {
-      1: '習慣「{{name}}」がリストにあります。',
+      1: '習慣「{{name}}」が予定に入っています。',
       2: '習慣「{{name}}」に取り組む、新しいチャンスです。',
       3: '習慣「{{name}}」にちょうどいい日です。',
     },
   },
   tips: {
     habit: {
-      1: '今日は無理のない時間をひとつ決めてみましょう。',
+      1: '今日は、無理なくできる時間を決めてみましょう。',
       2: '今日はいつもすることとセットにしてみましょう。',
       3: '今日は、この習慣を選んだ理由を少し思い出してみましょう。',
       4: '今日、目につく場所にメモを置いてみましょう。',
@@ -68,11 +69,11 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
       11: '今日、少し心地よくできる工夫をひとつ考えてみましょう。',
     },
     rest: {
-      1: 'ここ数日は大変だったようですね。今日は何もしない10分をとってみましょう。',
+      1: 'ここ数日は大変だったようですね。今日は10分だけ、何もしない時間をつくってみましょう。',
       2: 'つらい時期が続きましたね。今日は安心できる人に、短いメッセージを送ってみませんか。',
       3: '沈んだ日のあとは、小さなことが大切です。今日は温かい飲み物をゆっくり味わいましょう。',
       4: '最近は気分の沈む日が多めでした。今日は数分、外の光を浴びるのも立派な目標です。',
-      5: '楽ではない1週間でしたね。今日は親しい友人に話すように、自分に声をかけてみましょう。',
+      5: '大変な1週間でしたね。今日は親しい友人に話すように、自分に声をかけてみましょう。',
     },
     reflect: {
       1: '今日は一度立ち止まり、ゆっくり3回呼吸して気分を確かめてみましょう。',

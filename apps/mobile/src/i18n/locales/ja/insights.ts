@@ -23,21 +23,21 @@ export const insights: TranslationWithoutSingular['insights'] = {
   },
   evidenceMeaning: {
     early:
-      'これまでの記録ではこうなっていますが、確かな傾向とは言えません。偶然や曜日、気分のゆるやかな変化によるものかもしれません。引き続き確認していきます。',
+      'これまでの記録ではこうなっていますが、確かな傾向とは言えません。偶然や曜日、気分のゆるやかな変化によるものかもしれません。引き続き見ていきます。',
     likely:
       '偶然だけとは考えにくい差です。3週間分以上の記録で、週末や気分のゆるやかな変化を考慮しても見られます。記録が増えると消えることもあります。',
     strong:
-      '偶然だけである可能性はとても低い差です。6週間分以上の記録で、週末や気分のゆるやかな変化を考慮しても見られます。',
+      'この差が単なる偶然である可能性は、とても低いです。6週間分以上の記録で、週末や気分のゆるやかな変化を考慮しても見られます。',
   },
   patterns: {
     title: '気分と関連すること',
-    summary: 'それぞれがあった日となかった日の気分を比べています。',
+    summary: '項目ごとに、あった日となかった日の気分を比べています。',
     empty:
       'まだ比べられるものがありません。習慣をチェックし、したことをタグで残すと、ここに傾向が表示されます。',
     dayCounts: 'あり{{withCount}}日、なし{{withoutCount}}日',
     nextDay: '翌日 {{gap}} · {{evidence}}',
     showAll: 'すべて表示',
-    showFewer: '表示を減らす',
+    showFewer: '折りたたむ',
     noDifference: '今のところ差なし',
   },
   unqualified: {
@@ -60,22 +60,22 @@ export const insights: TranslationWithoutSingular['insights'] = {
     unavailable: '記録が足りません',
     sameDay: {
       title: '当日',
-      higher: 'あてはまる日は、気分が平均で{{gap}}高くなっていました。',
-      lower: 'あてはまる日は、気分が平均で{{gap}}低くなっていました。',
+      higher: 'あてはまる日は、気分が平均で{{gap}}ポイント高めでした。',
+      lower: 'あてはまる日は、気分が平均で{{gap}}ポイント低めでした。',
       none: 'あった日もなかった日も、気分はほぼ同じでした。',
     },
     nextDay: {
       title: '翌日',
-      higher: 'その翌日は、気分が平均で{{gap}}高くなっていました。',
-      lower: 'その翌日は、気分が平均で{{gap}}低くなっていました。',
+      higher: 'その翌日は、気分が平均で{{gap}}ポイント高めでした。',
+      lower: 'その翌日は、気分が平均で{{gap}}ポイント低めでした。',
       none: '翌日の気分との確かな関連は、今のところ見られません。',
     },
     footnote:
       '{{start}}から{{end}}までの気分の記録（1〜5）に基づいています。数値は四捨五入しています。傾向は関連を示すもので、原因を示すものではありません。',
   },
   day: {
-    habitDone: '{{name}}：完了',
-    habitNotDone: '{{name}}：未完了',
+    habitDone: '{{name}}：達成',
+    habitNotDone: '{{name}}：未達成',
     journal: '日記',
     noJournalEntry: 'この日の日記はありません。',
     editJournalEntry: '日記を編集',

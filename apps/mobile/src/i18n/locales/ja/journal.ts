@@ -9,7 +9,7 @@ export const journal: TranslationWithoutSingular['journal'] = {
   savesAutomatically: '自動で保存されます',
   deleteEntry: '日記を削除',
   deleteTitle: 'この日記を削除しますか？',
-  deleteMessage: 'この操作は取り消せません。',
+  deleteMessage: 'この操作は元に戻せません。',
   search: '日記を検索',
   emptyTitle: 'まだ日記がありません',
   emptyMessage: '今日のことを一文書くだけで十分です。',

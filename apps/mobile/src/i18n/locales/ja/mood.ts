@@ -5,7 +5,7 @@ export const mood: TranslationWithoutSingular['mood'] = {
     '1': 'とてもつらい',
     '2': 'いまひとつ',
     '3': 'ふつう',
-    '4': '良い',
+    '4': 'よい',
     '5': '最高',
   },
   notLogged: '記録なし',

@@ -21,7 +21,7 @@ export const music: TranslationWithoutSingular['music'] = {
   privacyNote: 'プレイリストの検索が開きます。Spotifyに渡るのは検索語だけです。',
   openFailed:
     'Spotifyを開けませんでした。Spotifyかブラウザがインストールされているか確認してください。',
-  emptyTitle: '今日の気分はいかがですか？',
+  emptyTitle: '今日の気分はどうですか？',
   emptyMessage: '気分を記録すると、それに合う音楽をおすすめします。',
   checkIn: '気分を記録する',
 };

@@ -53,7 +53,7 @@ export const paywall: TranslationWithoutSingular['paywall'] = {
     cancelled: '購入をキャンセルしました。料金は請求されません。',
     refused: '購入を完了できませんでした。接続と支払い方法を確認して、もう一度お試しください。',
     unconfirmed:
-      '購入は完了しましたが、Proをまだ有効にできません。しばらくしてから「購入を復元」をタップしてください。',
+      '購入は完了しましたが、Proをまだ有効にできていません。しばらくしてから「購入を復元」をタップしてください。',
   },
   restore: {
     label: '購入を復元',

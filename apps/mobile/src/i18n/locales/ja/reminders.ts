@@ -11,6 +11,6 @@ export const reminders: TranslationWithoutSingular['reminders'] = {
   allow: '通知をオンにする',
   permissionFailed: '端末の設定でこのアプリの通知をオンにしてください。',
   scheduleFailed: 'リマインダーを更新できませんでした。あとで自動的に再試行します。',
-  notificationTitle: '今日の気分はいかがですか？',
+  notificationTitle: '今日の気分はどうですか？',
   notificationBody: '少しだけ、今日を振り返ってみませんか。',
 };

@@ -1,7 +1,7 @@
 import type { TranslationWithoutSingular } from '../../translation';
 
 export const yearInReview: TranslationWithoutSingular['yearInReview'] = {
-  title: '1年のふり返り',
+  title: '1年の振り返り',
   year: '年',
   emptyTitle: '1年は、ひとつの記録から',
   emptyMessage: '記録した日ごとに、ここに色が増えていきます。',
@@ -14,14 +14,14 @@ export const yearInReview: TranslationWithoutSingular['yearInReview'] = {
     '4': '10〜12月',
   },
   growth: {
-    higher: '{{last}}の気分の平均は、{{first}}より{{change}}高くなりました。',
-    lower: '{{last}}の気分の平均は、{{first}}より{{change}}低くなりました。',
+    higher: '{{last}}の気分の平均は、{{first}}より{{change}}ポイント高めでした。',
+    lower: '{{last}}の気分の平均は、{{first}}より{{change}}ポイント低めでした。',
     none: '{{last}}の気分の平均は、{{first}}とほぼ同じでした。',
     unavailable: '1年の変化を見るには、{{minimum}}日以上記録した四半期が2つ必要です。',
   },
   topHabit: {
     title: 'いちばんの習慣',
-    summary: 'よい気分との関連がいちばん見られた習慣です。',
+    summary: 'よい気分との関連がいちばんはっきりしていた習慣です。',
     none: 'この年の記録では、よい気分と関連する習慣は見つかっていません。',
   },
   highlights: 'ハイライト',
