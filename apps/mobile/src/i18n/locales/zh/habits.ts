@@ -19,7 +19,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
   archivedTitle: '已归档的习惯',
   readOnly: '只读',
   limit: {
-    title: '不限习惯数量',
+    title: '习惯数量不限',
     reached: '免费版最多可同时使用 {{limit}} 个习惯。',
     exceeded: '免费版只能打卡和编辑前 {{limit}} 个习惯。你可以通过排序或归档来选择。',
   },
@@ -30,7 +30,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
     position: '第 {{position}} 个，共 {{total}} 个',
   },
   form: {
-    newTitle: '新习惯',
+    newTitle: '新建习惯',
     editTitle: '编辑习惯',
     name: '名称',
     frequency: '频率',
@@ -40,7 +40,7 @@ export const habits: TranslationWithoutSingular['habits'] = {
   },
   error: {
     nameRequired: '请输入习惯名称。',
-    nameTooLong: '请勿超过 {{limit}} 个字符。',
+    nameTooLong: '最多 {{limit}} 个字符。',
     weekdayRequired: '请至少选择一天。',
   },
   detail: {
@@ -51,14 +51,14 @@ export const habits: TranslationWithoutSingular['habits'] = {
     archiveHint: '暂停这个习惯，历史记录和连续天数都会保留。',
     unarchive: '取消归档',
     delete: '删除习惯',
-    deleteTitle: '删除习惯“{{name}}”？',
+    deleteTitle: '要删除习惯“{{name}}”吗？',
     deleteMessage: '它的全部历史记录也会被删除，且无法撤销。',
   },
   calendar: {
     previousMonth: '上个月',
     nextMonth: '下个月',
     summary_other: '{{count}} 天中完成 {{doneCount}} 天',
-    editHint: '点按今天或过去 7 天的日期即可修改。',
+    editHint: '轻点今天或过去 7 天的日期即可修改。',
     status: {
       done: '已完成',
       missed: '未完成',

@@ -5,7 +5,7 @@ export const importData: TranslationWithoutSingular['importData'] = {
   continue: '继续',
   reading: '正在读取文件…',
   rejectedTitle: '无法导入这个文件',
-  restoreInstead: '恢复这份备份',
+  restoreInstead: '恢复这个备份',
   instructions: {
     title: '把过往记录带过来',
     description: '先在原来的应用里导出文件，再到这里选择。添加之前可以先预览。',
@@ -32,8 +32,8 @@ export const importData: TranslationWithoutSingular['importData'] = {
   },
   omissions: {
     title: '不会导入',
-    existingMoodDays: '当天已有记录的心情',
-    existingJournalDays: '当天已有日记的笔记',
+    existingMoodDays: '心情（当天已有心情记录）',
+    existingJournalDays: '笔记（当天已有日记）',
     futureDays: '未来的日期',
     unreadableEntries: '无法读取的记录',
     photos: '照片等附件',
@@ -43,7 +43,7 @@ export const importData: TranslationWithoutSingular['importData'] = {
   },
   activities: {
     title_other: '{{count}} 项活动',
-    description: '它们会成为标签，帮你了解什么和心情有关。点按可改为感受或习惯。',
+    description: '它们会成为标签，帮你了解什么和心情有关。轻点可改为感受或习惯。',
     habitHint: '成为每天打卡的习惯。过去有这项活动的日子算作已完成。',
     habit: '习惯',
     dayCount_other: '{{formattedCount}} 天',
@@ -51,7 +51,7 @@ export const importData: TranslationWithoutSingular['importData'] = {
   weekdays: {
     title: '安排在星期几？',
     description:
-      '这里的习惯按固定的星期重复，已为你选好最常完成的几天。过去跳过或无需完成的日子不算未完成。',
+      '这里的习惯在每周固定的几天重复，已为你选好最常完成的几天。过去跳过或无需完成的日子不算未完成。',
     frequency_other: '此前：每 {{dayCount}} 天 {{count}} 次',
   },
   result: {
@@ -62,7 +62,7 @@ export const importData: TranslationWithoutSingular['importData'] = {
   },
   error: {
     unknownFormat:
-      '它不是 Daylio 的备份或 CSV、Loop Habit Tracker 的 zip，也不是 Pixy 的 JSON 或 CSV。如果用表格软件编辑过，请保留标题行并另存为 CSV。',
+      '这不是 Daylio 的备份或 CSV、Loop Habit Tracker 的 zip，也不是 Pixy 的 JSON 或 CSV。如果用表格软件编辑过，请保留标题行并另存为 CSV。',
     ownBackup: '这是本应用的备份，你可以直接恢复它。',
     databaseFile: '这是数据库备份。请在 Loop Habit Tracker 中改为导出 CSV。',
     notUtf8: '文件不是 UTF-8 编码。请使用原始导出文件，或另存为“CSV UTF-8”。',

@@ -17,12 +17,12 @@ export const insights: TranslationWithoutSingular['insights'] = {
   },
   evidence: {
     early: '可能是巧合',
-    likely: '较可能的规律',
-    strong: '明显的规律',
+    likely: '很可能有规律',
+    strong: '有明显规律',
   },
   evidenceMeaning: {
     early:
-      '这是目前记录呈现的情况，还算不上可靠的规律。它可能来自巧合、星期几的不同或心情的缓慢变化。我们会继续观察。',
+      '这是目前记录呈现的情况，还算不上可靠的规律。它可能只是巧合，也可能与星期几或心情的缓慢变化有关。我们会继续观察。',
     likely:
       '这不太可能只是巧合。在至少三周的记录中，即使考虑了周末和心情的缓慢变化，它依然存在。随着记录增多，它仍可能消失。',
     strong:
@@ -30,7 +30,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
   },
   patterns: {
     title: '与心情相关的事',
-    summary: '比较有无每一项时的心情差别。',
+    summary: '逐项比较：有这一项的日子和没有的日子，心情差多少。',
     empty: '暂时还无法比较。给习惯打卡、用标签记下做过的事，规律就会显示在这里。',
     dayCounts: '{{withCount}} 天有，{{withoutCount}} 天没有',
     nextDay: '次日 {{gap}} · {{evidence}}',
@@ -39,9 +39,8 @@ export const insights: TranslationWithoutSingular['insights'] = {
     noDifference: '目前没有差别',
   },
   unqualified: {
-    missing: '比较还缺：{{days}}',
-    footnote:
-      '比较需要 {{minimum}} 天完成习惯、{{minimum}} 天未完成习惯的心情记录。不必为此特意中断习惯。',
+    missing: '还需记录：{{days}}',
+    footnote: '完成和未完成习惯的日子各有 {{minimum}} 天心情记录，才能比较。不必为此特意中断习惯。',
   },
   weekdays: {
     title: '一周各天的心情',

@@ -6,7 +6,7 @@ export const monthlyReport: TranslationWithoutSingular['monthlyReport'] = {
   loggedDays: '{{total}} 天中有 {{logged}} 天记录了心情',
   noMoods: '这个月没有心情记录。',
   calendar: '每日心情',
-  distribution: '各心情的天数',
+  distribution: '每种心情的天数',
   averages: '每日平均',
   change: '变化',
   metric: {
@@ -15,7 +15,7 @@ export const monthlyReport: TranslationWithoutSingular['monthlyReport'] = {
     steps: '步数',
   },
   loggedDayCount: '记录心情的天数',
-  weekdays: '按星期的平均心情',
+  weekdays: '一周各天的平均心情',
   tags: '最常用的标签',
   habits: '计划日的习惯完成情况',
   doneDays: '完成天数',

@@ -17,7 +17,7 @@ export const tags: TranslationWithoutSingular['tags'] = {
   },
   hidden: '已隐藏',
   hide: '隐藏此标签',
-  hideHint: '已使用它的日子仍会保留',
+  hideHint: '已添加到记录中的标签仍会保留',
   error: {
     labelRequired: '请输入标签名称。',
     labelTooLong: '最多 {{maxLength}} 个字符。',

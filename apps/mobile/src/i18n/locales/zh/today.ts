@@ -21,5 +21,5 @@ export const today: TranslationWithoutSingular['today'] = {
   addFirstHabit: '添加第一个习惯',
   addFirstHabitHint: '看看心情好的日子里你都做了什么',
   noHabitsDue: '这一天没有安排习惯',
-  music: '适合心情的音乐',
+  music: '适合此刻心情的音乐',
 };

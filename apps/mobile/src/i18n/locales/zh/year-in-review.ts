@@ -20,7 +20,7 @@ export const yearInReview: TranslationWithoutSingular['yearInReview'] = {
     unavailable: '需要两个季度各记录满 {{minimum}} 天，才能看到一年的变化。',
   },
   topHabit: {
-    title: '年度习惯',
+    title: '年度最佳习惯',
     summary: '与好心情关联最明显的习惯。',
     none: '这一年的记录中，没有哪个习惯与好心情明显相关。',
   },
