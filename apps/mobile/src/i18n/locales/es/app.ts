@@ -19,12 +19,12 @@ export const app: Translation['app'] = {
   pro: 'Pro',
   saveFailed: 'No se pudo guardar. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
   discardTitle: '¿Descartar los cambios?',
-  discardMessage: 'Aún no se han guardado.',
+  discardMessage: 'Los cambios no están guardados.',
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
   openFailedTitle: 'No se pudieron abrir tus datos',
   openFailedMessage:
-    'No se ha borrado nada. Comprueba que haya espacio libre y que la app esté actualizada, e inténtalo de nuevo.',
+    'No se eliminó nada. Comprueba que haya espacio libre y que la app esté actualizada, e inténtalo de nuevo.',
   errorTitle: 'Algo salió mal',
   errorMessage: 'Todo lo que guardaste sigue en tu teléfono.',
 };

@@ -13,10 +13,10 @@ export const challenges: Translation['challenges'] = {
   },
   goal: {
     mood_streak: 'Registra tu ánimo {{target}} días seguidos',
-    journal_days: 'Escribe en tu diario {{target}} días',
-    all_habits: 'Completa todos tus hábitos {{target}} días',
+    journal_days: 'Escribe en tu diario {{target}} días distintos',
+    all_habits: 'Cumple todos tus hábitos {{target}} días distintos',
     mood_total: 'Registra tu ánimo {{target}} días en total',
-    sleep_days: 'Duerme al menos 7 horas durante {{target}} noches',
+    sleep_days: 'Duerme al menos 7 horas en {{target}} noches',
   },
   progress: '{{progress}} de {{target}} días',
   startedOn: 'Desde el {{date}}',
@@ -30,7 +30,7 @@ export const challenges: Translation['challenges'] = {
   keepGoing: 'Seguir',
   celebration: '¡Bien hecho! Completaste el reto «{{name}}».',
   note: {
-    needsSleepData: 'Necesita datos de sueño de Salud de Apple. Puedes conectarla en Ajustes.',
+    needsSleepData: 'Necesita datos de sueño. Puedes conectar Salud de Apple en Ajustes.',
     healthUnavailable: 'Necesita datos de sueño, que la app no puede leer en este dispositivo.',
     needsHabit: 'Añade un hábito para que cuenten los días.',
   },

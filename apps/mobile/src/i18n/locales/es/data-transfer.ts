@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const dataTransfer: Translation['dataTransfer'] = {
   sectionTitle: 'Tus datos',
   footnote:
-    'Las copias y exportaciones contienen todo tu diario y no están cifradas. Guárdalas en un lugar privado.',
+    'Las copias de seguridad y las exportaciones contienen todos tus registros y no están cifradas. Guárdalas en un lugar privado.',
   onboardingTitle: '¿Ya llevas un diario?',
   import: 'Importar desde otra app',
   importDescription: 'Daylio, Loop o Pixy',
@@ -20,7 +20,7 @@ export const dataTransfer: Translation['dataTransfer'] = {
   reminder: {
     title: '¿Hacemos una copia de seguridad?',
     message:
-      'Llevas un mes o más de registros sin copia. Con una, tu diario estará a salvo aunque pierdas el teléfono.',
+      'Tienes al menos un mes de registros sin copia de seguridad. Si creas una, estarán a salvo aunque pierdas el teléfono.',
     dismiss: 'Ahora no',
   },
   restore: {
@@ -29,7 +29,7 @@ export const dataTransfer: Translation['dataTransfer'] = {
     replace: {
       question: '¿Reemplazar todos los datos?',
       consequence:
-        'La copia reemplaza tu diario en este teléfono. Puedes deshacerlo hasta tu próximo cambio.',
+        'La copia reemplaza todos tus registros en este teléfono. Podrás deshacerlo mientras no hagas otro cambio.',
       action: 'Reemplazar todos los datos',
     },
     fresh: {
@@ -38,9 +38,9 @@ export const dataTransfer: Translation['dataTransfer'] = {
       action: 'Restaurar copia',
     },
     progress: 'Restaurando…',
-    done: 'Tu copia se ha restaurado',
+    done: 'Copia restaurada',
     writeFailed:
-      'No funcionó y no se cambió nada. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+      'No se pudo completar y no se cambió nada. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
     rejectedTitle: 'No se puede restaurar este archivo',
     otherAppTitle: 'Este archivo es de otra app',
     nothingChanged: 'No se cambió nada.',
@@ -49,7 +49,7 @@ export const dataTransfer: Translation['dataTransfer'] = {
   },
   summary: {
     inFile: 'En la copia',
-    toReplace: 'En este teléfono, se reemplazará',
+    toReplace: 'Se reemplazará en este teléfono',
     onPhone: 'Ahora en este teléfono',
     dateRange: '{{start}} – {{end}}',
     moodEntryCount: 'Registros de ánimo',
@@ -59,11 +59,11 @@ export const dataTransfer: Translation['dataTransfer'] = {
   },
   undo: {
     action: 'Deshacer la restauración',
-    availability: 'Disponible hasta tu próximo cambio',
-    hint: 'Hasta tu próximo cambio, puedes deshacerlo aquí o en Ajustes.',
+    availability: 'Disponible mientras no hagas otro cambio',
+    hint: 'Mientras no hagas otro cambio, puedes deshacerlo aquí o en Ajustes.',
     question: '¿Deshacer la restauración?',
-    consequence: 'Tu diario volverá a estar como antes de la restauración.',
-    done: 'Tus datos anteriores están de vuelta.',
+    consequence: 'Tus datos volverán a estar como antes de la restauración.',
+    done: 'Se recuperaron tus datos anteriores.',
   },
   failure: {
     unreadable: 'No se pudo leer el archivo. Si está en la nube, descárgalo primero al teléfono.',
@@ -76,13 +76,13 @@ export const dataTransfer: Translation['dataTransfer'] = {
     truncated:
       'Le falta el final, quizá por una descarga interrumpida. Vuelve a pasar la copia al teléfono.',
     otherApp:
-      'No es una copia de seguridad, pero puedes importarlo. Sus registros se añadirán a tu diario.',
+      'No es una copia de seguridad, pero puedes importarlo. Sus registros se añadirán a los tuyos.',
     notBackup:
       'No es una copia de esta app. Busca un archivo cuyo nombre empiece por «mood-journal-backup».',
     newerVersion:
       'Se creó con una versión más reciente de esta app. Actualízala e inténtalo de nuevo.',
     invalidTable: 'La tabla «{{table}}» falta o está dañada.',
-    invalidRecord: 'La fila {{row}} de la tabla «{{table}}» tiene un valor ausente o no válido.',
+    invalidRecord: 'En la fila {{row}} de la tabla «{{table}}» falta un valor o no es válido.',
     duplicateId: 'La fila {{row}} de la tabla «{{table}}» repite el ID de una fila anterior.',
     duplicateDate: 'La fila {{row}} de la tabla «{{table}}» es un segundo registro del {{date}}.',
     orphanLog:
@@ -92,7 +92,7 @@ export const dataTransfer: Translation['dataTransfer'] = {
     title: 'Eliminar todos los datos',
     warning: 'Esto no se puede deshacer',
     consequence:
-      'Se borrarán de este teléfono todos los registros, entradas, hábitos, hallazgos y ajustes. Las copias que guardaste en otro lugar se conservan.',
+      'Se eliminarán de este teléfono todos los registros de ánimo, entradas del diario, hábitos, hallazgos y ajustes. Las copias que guardaste en otro lugar se conservan.',
     subscription: 'Esto no cancela tu suscripción Pro.',
     backUpFirst: 'Crear antes una copia',
     fieldLabel: 'Escribe {{word}} para confirmar',

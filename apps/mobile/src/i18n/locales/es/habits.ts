@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const habits: Translation['habits'] = {
   add: 'Añadir hábito',
   emptyTitle: 'Empieza con un pequeño hábito',
-  emptyMessage: 'Márcalo en Hoy y con el tiempo verás cómo se relaciona con tu ánimo.',
+  emptyMessage: 'Márcalo en «Hoy» y con el tiempo verás cómo se relaciona con tu ánimo.',
   suggestionsTitle: '¿Buscas ideas?',
   suggestion: {
     walk: 'Dar un paseo',
@@ -61,10 +61,10 @@ export const habits: Translation['habits'] = {
     nextMonth: 'Mes siguiente',
     summary_one: '{{doneCount}} de {{count}} día',
     summary_other: '{{doneCount}} de {{count}} días',
-    editHint: 'Toca hoy o uno de los 7 días anteriores para cambiarlo.',
+    editHint: 'Toca el día de hoy o uno de los 7 anteriores para cambiarlo.',
     status: {
-      done: 'Hecho',
-      missed: 'Sin hacer',
+      done: 'Cumplido',
+      missed: 'Sin cumplir',
       pending: 'Previsto',
       unscheduled: 'No previsto',
     },

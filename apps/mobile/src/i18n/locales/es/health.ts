@@ -7,9 +7,9 @@ export const health: Translation['health'] = {
     'Descubre cómo se relacionan tus pasos y tu sueño con tu ánimo. La app solo lee estos datos.',
   problem: {
     noData:
-      'No se encontraron pasos ni sueño de los últimos 30 días. O el acceso está desactivado o no se registró nada. Para revisar el acceso, toca tu foto en la app Salud y luego Apps.',
+      'No se encontraron datos de pasos ni de sueño de los últimos 30 días. Puede que el acceso esté desactivado o que no se haya registrado nada. Para revisarlo, toca tu foto en la app Salud y luego «Apps».',
     notRequested:
-      'La app Salud aún no está conectada en este teléfono. Actívala para permitir el acceso.',
+      'La app Salud aún no está conectada en este teléfono. Activa la opción para permitir el acceso.',
   },
   readFailed: 'No se pudieron leer los datos de Salud. Inténtalo de nuevo en un momento.',
   syncFailed:

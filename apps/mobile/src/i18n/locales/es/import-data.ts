@@ -17,14 +17,14 @@ export const importData: Translation['importData'] = {
     chooseFile: 'Elegir un archivo',
   },
   moods: {
-    title: 'Asigna tus ánimos',
+    title: 'Tus estados de ánimo',
     description:
-      'El archivo solo incluye el nombre de estos ánimos. Elige la cara que mejor encaje con cada uno.',
+      'El archivo solo incluye el nombre de estos estados de ánimo. Elige la cara que mejor encaje con cada uno.',
     progress: 'Asignados: {{scoredCount}} de {{totalCount}}',
-    edit: 'Revisar tus ánimos',
+    edit: 'Revisar estados de ánimo',
   },
   preview: {
-    title: 'Desde {{appName}}',
+    title: 'Datos de {{appName}}',
     description: 'Todo lo que ya hay en tu diario se queda como está.',
     additions: 'Se añadirá',
     habitLimit:
@@ -35,7 +35,7 @@ export const importData: Translation['importData'] = {
   },
   omissions: {
     title: 'Se omitirá',
-    existingMoodDays: 'Ánimos de días que ya tienen un registro',
+    existingMoodDays: 'Ánimo de los días que ya tienen un registro',
     existingJournalDays: 'Notas de días que ya tienen una entrada',
     futureDays: 'Días futuros',
     unreadableEntries: 'Entradas ilegibles',
@@ -48,7 +48,7 @@ export const importData: Translation['importData'] = {
     title_one: '{{count}} actividad',
     title_other: '{{count}} actividades',
     description:
-      'Serán etiquetas, para que veas qué acompaña a tu ánimo. Toca una para convertirla en emoción o en hábito.',
+      'Serán etiquetas, para que veas qué se relaciona con tu ánimo. Toca una para convertirla en emoción o en hábito.',
     habitHint: 'Lo marcas cada día. Los días pasados con esta actividad cuentan como cumplidos.',
     habit: 'Hábito',
     dayCount_one: '{{formattedCount}} día',
@@ -57,15 +57,15 @@ export const importData: Translation['importData'] = {
   weekdays: {
     title: '¿Qué días de la semana?',
     description:
-      'Aquí los hábitos tienen días fijos y ya están marcados los más habituales. Los días que omitiste o que no tocaban no cuentan como incumplidos.',
+      'Aquí los hábitos tienen días fijos y ya están marcados los más frecuentes. Los días que omitiste o que no tocaban no cuentan como incumplidos.',
     frequency_one: 'Hasta ahora: una vez cada {{dayCount}} días',
     frequency_other: 'Hasta ahora: {{count}} veces cada {{dayCount}} días',
   },
   result: {
     title: 'Tu historial ya está aquí',
     additions: 'Añadido a tu diario',
-    openInsights: 'Ver tus patrones',
-    openHabits: 'Ver tus hábitos',
+    openInsights: 'Ver mis patrones',
+    openHabits: 'Ver mis hábitos',
   },
   error: {
     unknownFormat:
@@ -77,11 +77,11 @@ export const importData: Translation['importData'] = {
     tooLarge:
       'Contiene demasiados datos. Si es una copia de Daylio con fotos, exporta un CSV desde Daylio.',
     damagedFile: 'Está incompleto o dañado. Vuelve a exportarlo desde la otra app.',
-    missingColumn: 'Falta la columna «{{value}}». Vuelve a exportarlo desde la otra app.',
+    missingColumn: 'Falta la columna «{{value}}». Vuelve a exportar el archivo desde la otra app.',
     ambiguousDateOrder:
-      'En fechas como «{{value}}» no se distingue el día del mes. Usa el archivo original o escribe las fechas como 2025-12-31.',
+      'En fechas como «{{value}}» no se sabe cuál es el día y cuál el mes. Usa el archivo original o escribe las fechas como 2025-12-31.',
     unreadableDates:
-      'No se pueden leer fechas como «{{value}}». Vuelve a exportarlo o escribe las fechas como 2025-12-31.',
+      'No se pueden leer fechas como «{{value}}». Vuelve a exportar el archivo o escribe las fechas como 2025-12-31.',
     noEntries: 'No tiene entradas legibles. Revisa la exportación en la otra app.',
   },
 };

@@ -13,11 +13,12 @@ export const insightFeed: Translation['insightFeed'] = {
   },
   notEnoughData:
     'No hay datos suficientes de la semana pasada. Registra tu ánimo al menos {{dayCount}} días esta semana y tu hallazgo llegará el lunes.',
-  nextWeekly: 'El de la semana pasada está al principio de esta página. El próximo llega el lunes.',
+  nextWeekly:
+    'El hallazgo de la semana pasada está al principio de esta página. El próximo llega el lunes.',
   preparing: 'Revisando tus últimos días…',
   failed: 'La redacción con IA no está disponible ahora.',
   retry: 'Reintentar',
-  offline: 'No tienes conexión. Lo intentaremos de nuevo cuando vuelva.',
+  offline: 'No tienes conexión. Lo intentaremos de nuevo cuando la recuperes.',
   history: {
     title: 'Todos los hallazgos',
   },
@@ -32,7 +33,7 @@ export const insightFeed: Translation['insightFeed'] = {
     message:
       'No tienes que cargar con esto a solas. Hablar puede ayudar: con alguien de confianza o con una línea de ayuda gratuita y confidencial.',
     open: 'Buscar una línea de ayuda',
-    dismiss: 'Descartar',
+    dismiss: 'Cerrar',
     openFailed: 'No se pudo abrir la página. La encontrarás en findahelpline.com.',
   },
 };

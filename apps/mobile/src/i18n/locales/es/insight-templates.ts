@@ -2,9 +2,9 @@ import type { Translation } from '../../translation';
 
 export const insightTemplates: Translation['insightTemplates'] = {
   factor:
-    'Los días {{condition}}, tu ánimo medio fue {{difference}} ({{withCount}} días con, {{withoutCount}} sin).',
+    'Los días {{condition}}, tu ánimo medio fue {{difference}} ({{withCount}} días frente a los otros {{withoutCount}}).',
   next_day:
-    'Tras los días {{condition}}, tu ánimo medio al día siguiente fue {{difference}} ({{withCount}} días con, {{withoutCount}} sin).',
+    'Tras los días {{condition}}, tu ánimo medio al día siguiente fue {{difference}} ({{withCount}} días frente a los otros {{withoutCount}}).',
   condition: {
     habit: 'en que cumpliste el hábito «{{name}}»',
     tag: 'con la etiqueta «{{name}}»',
@@ -21,19 +21,19 @@ export const insightTemplates: Translation['insightTemplates'] = {
   moodChange:
     'Esa semana, tu ánimo medio fue de {{average}}, es decir, {{difference}} que en las semanas anteriores.',
   habitChange_zero:
-    'El hábito «{{name}}» tuvo una pausa esa semana, tras {{previousCount}} días la semana anterior.',
+    'Esa semana hiciste una pausa con el hábito «{{name}}», tras cumplirlo {{previousCount}} días la anterior.',
   habitChange_one:
-    'Esa semana cumpliste el hábito «{{name}}» {{count}} día, frente a {{previousCount}} la semana anterior.',
+    'Esa semana cumpliste el hábito «{{name}}» un día, frente a {{previousCount}} la semana anterior.',
   habitChange_other:
     'Esa semana cumpliste el hábito «{{name}}» {{count}} días, frente a {{previousCount}} la semana anterior.',
   stableWeekday:
     'Hasta ahora, el {{weekday}} es tu día más estable, con una media de {{average}} en {{dayCount}} registros.',
   bestDay: 'Tu mejor día fue el {{weekday}}: un {{score}}, frente a una media de {{average}}.',
   summary: 'Tu ánimo medio fue de {{average}} sobre 5 en {{dayCount}} registros.',
-  topScore_one: 'Tu puntuación más alta fue un {{score}}, en {{count}} día.',
-  topScore_other: 'Tu puntuación más alta fue un {{score}}, en {{count}} días.',
-  sameScore: 'Fue igual todas las veces.',
-  notCausal: 'No significa que el hábito sea la causa.',
+  topScore_one: 'Tu puntuación más alta fue un {{score}}, y la registraste un día.',
+  topScore_other: 'Tu puntuación más alta fue un {{score}}, y la registraste {{count}} días.',
+  sameScore: 'La puntuación fue siempre la misma.',
+  notCausal: 'Eso no significa que el hábito sea la causa.',
   coaching: {
     linked_habit: {
       1: 'Tu ánimo medio ha sido {{difference}} los días en que cumpliste el hábito «{{name}}».',
@@ -48,7 +48,7 @@ export const insightTemplates: Translation['insightTemplates'] = {
     },
     plan_habit: {
       1: 'Marcaste el hábito «{{name}}» {{doneCount}} veces en los últimos siete días.',
-      2: 'Cumpliste el hábito «{{name}}» {{doneCount}} veces en la última semana, y es una buena base.',
+      2: 'Cumpliste el hábito «{{name}}» {{doneCount}} veces en la última semana. Es un buen punto de partida.',
       3: 'El hábito «{{name}}» formó parte de {{doneCount}} de tus últimos siete días.',
     },
     start_habit: {
@@ -59,7 +59,7 @@ export const insightTemplates: Translation['insightTemplates'] = {
   },
   tips: {
     habit: {
-      1: 'Resérvale hoy una hora que te venga bien.',
+      1: 'Resérvale hoy un momento que te venga bien.',
       2: 'Únelo hoy a algo que ya haces.',
       3: 'Tómate hoy un momento para recordar por qué lo elegiste.',
       4: 'Déjate una nota donde vayas a verla hoy.',
@@ -74,16 +74,16 @@ export const insightTemplates: Translation['insightTemplates'] = {
     rest: {
       1: 'Parece que han sido días difíciles. Regálate hoy diez minutos de calma, sin nada que hacer.',
       2: 'Ha sido una etapa dura. Escríbele hoy unas líneas a alguien de confianza.',
-      3: 'Tras unos días bajos, lo pequeño cuenta. Tómate hoy algo caliente, sin prisa.',
-      4: 'Has tenido varios días bajos. Unos minutos de luz natural ya son una buena meta para hoy.',
+      3: 'Tras unos días de ánimo bajo, lo pequeño cuenta. Tómate hoy algo caliente, sin prisa.',
+      4: 'Has tenido varios días de ánimo bajo. Unos minutos de luz natural ya son una buena meta para hoy.',
       5: 'La semana no ha sido fácil. Háblate hoy como le hablarías a alguien a quien quieres.',
     },
     reflect: {
       1: 'Haz hoy una pausa, respira despacio tres veces y fíjate en cómo te sientes.',
       2: 'Sal hoy cinco minutos y deja el teléfono en el bolsillo.',
-      3: 'Esta noche, escribe una frase sobre un momento que quieras guardar.',
-      4: 'Saluda hoy a alguien de quien hace tiempo que no sabes.',
-      5: 'Elige algo pequeño que te haga ilusión para hoy.',
+      3: 'Esta noche, escribe una frase sobre un momento que quieras recordar.',
+      4: 'Saluda hoy a alguien de quien hace tiempo que no sabes nada.',
+      5: 'Elige para hoy un pequeño plan que te haga ilusión.',
     },
     savor: {
       1: 'Has tenido una buena semana. Elige algo que disfrutaste y repítelo hoy.',

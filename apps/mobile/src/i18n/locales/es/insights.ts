@@ -12,10 +12,10 @@ export const insights: Translation['insights'] = {
   noCheckIns: 'Sin registros',
   scoreSummary_one: '{{count}} día registrado, ánimo de {{average}}',
   scoreSummary_other: '{{count}} días registrados, ánimo medio de {{average}}',
-  daysWith_one: '{{count}} día con',
-  daysWith_other: '{{count}} días con',
-  daysWithout_one: '{{count}} día sin',
-  daysWithout_other: '{{count}} días sin',
+  daysWith_one: '{{count}} día sí',
+  daysWith_other: '{{count}} días sí',
+  daysWithout_one: '{{count}} día no',
+  daysWithout_other: '{{count}} días no',
   factor: {
     sleep: 'Dormir 7 horas o más',
     steps: '8000 pasos o más',
@@ -27,18 +27,18 @@ export const insights: Translation['insights'] = {
   },
   evidenceMeaning: {
     early:
-      'Es lo que muestran tus registros hasta ahora, pero no es un patrón fiable. Podría deberse al azar, al día de la semana o a un cambio gradual de tu ánimo. Seguiremos revisándolo.',
+      'Es lo que muestran tus registros hasta ahora, pero no es un patrón fiable. Podría deberse al azar, al día de la semana o a un cambio gradual de tu ánimo. Seguiremos observando.',
     likely:
       'Es poco probable que sea solo casualidad. Se mantiene en al menos tres semanas de registros, aun teniendo en cuenta los fines de semana y los cambios graduales de tu ánimo. Todavía podría desaparecer con más registros.',
     strong:
       'Es muy poco probable que sea solo casualidad. Se mantiene en al menos seis semanas de registros, aun teniendo en cuenta los fines de semana y los cambios graduales de tu ánimo.',
   },
   patterns: {
-    title: 'Qué acompaña a tu ánimo',
-    summary: 'Tu ánimo en los días con cada cosa, frente a los días sin ella.',
+    title: 'Qué se relaciona con tu ánimo',
+    summary: 'Tu ánimo los días en que se dio cada cosa, frente a los días en que no.',
     empty:
       'Aún no hay nada que comparar. Marca tus hábitos y etiqueta lo que haces, y aquí aparecerán los patrones.',
-    dayCounts: '{{withCount}} días con, {{withoutCount}} sin',
+    dayCounts: '{{withCount}} días sí, {{withoutCount}} no',
     nextDay: 'Al día siguiente {{gap}} · {{evidence}}',
     showAll: 'Mostrar todo',
     showFewer: 'Mostrar menos',
@@ -78,8 +78,8 @@ export const insights: Translation['insights'] = {
       'Según tus registros del {{start}} al {{end}}, en una escala de 1 a 5. Las cifras están redondeadas. Un patrón muestra qué coincide, no cuál es la causa.',
   },
   day: {
-    habitDone: '{{name}}: hecho',
-    habitNotDone: '{{name}}: sin hacer',
+    habitDone: '{{name}}: cumplido',
+    habitNotDone: '{{name}}: sin cumplir',
     journal: 'Diario',
     noJournalEntry: 'No hay ninguna entrada de este día.',
     editJournalEntry: 'Editar entrada',

@@ -13,7 +13,7 @@ export const journal: Translation['journal'] = {
   search: 'Buscar en tu diario',
   emptyTitle: 'Aún no hay entradas',
   emptyMessage: 'Una frase sobre hoy basta para empezar.',
-  goToToday: 'Ir a Hoy',
+  goToToday: 'Ir a «Hoy»',
   noMatchTitle: 'Sin resultados',
   noMatchMessage: 'Prueba con otra palabra o solo con una parte.',
 };

@@ -5,7 +5,7 @@ export const paywall: Translation['paywall'] = {
   benefits: {
     weekly: {
       title: 'Hallazgos semanales',
-      description: 'Qué acompañó a tu ánimo la semana pasada',
+      description: 'Qué se relacionó con tu ánimo la semana pasada',
     },
     coaching: {
       title: 'Consejos diarios',
@@ -46,7 +46,7 @@ export const paywall: Translation['paywall'] = {
   privacy: 'Política de privacidad',
   linkFailed: 'No se pudo abrir la página.',
   unreachableTitle: 'No se puede conectar con la tienda',
-  unreachableMessage: 'Comprueba que tienes conexión y la sesión iniciada en la tienda.',
+  unreachableMessage: 'Comprueba que tengas conexión y que hayas iniciado sesión en la tienda.',
   purchase: {
     unlocked: 'Ya tienes Pro. Todo está desbloqueado.',
     pending:

@@ -16,7 +16,7 @@ export const prompts: Translation['prompts'] = {
     12: '¿Qué esperas con ilusión?',
     13: '¿Qué fue difícil hoy y cómo lo afrontaste?',
     14: '¿Dónde te sentiste más a gusto hoy?',
-    15: '¿Qué le dirías a alguien querido que hubiera tenido tu día?',
+    15: '¿Qué le dirías a alguien querido que hubiera tenido un día como el tuyo?',
     16: '¿Qué has aprendido de ti últimamente?',
     17: '¿Qué viste, oíste o probaste hoy que te gustó?',
     18: '¿De qué necesitas más esta semana?',

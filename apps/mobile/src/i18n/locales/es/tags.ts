@@ -13,7 +13,7 @@ export const tags: Translation['tags'] = {
   },
   kindHint: {
     feeling: 'Cómo te sentiste. Las emociones no se comparan con tu ánimo.',
-    context: 'Qué hiciste, dónde o con quién. En Hallazgos se compara con tu ánimo.',
+    context: 'Qué hiciste, dónde o con quién. En «Hallazgos» se compara con tu ánimo.',
   },
   hidden: 'Oculta',
   hide: 'Ocultar esta etiqueta',

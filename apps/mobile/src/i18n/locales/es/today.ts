@@ -10,7 +10,7 @@ export const today: Translation['today'] = {
   backToToday: 'Volver a hoy',
   logYesterday: '¿Aún en pie? Registra el día de ayer',
   questionToday: '¿Cómo estás hoy?',
-  questionPast: '¿Cómo estuviste ese día?',
+  questionPast: '¿Cómo te sentiste ese día?',
   saved: 'Guardado',
   editCheckIn: 'Editar registro: {{summary}}',
   removeCheckIn: 'Eliminar registro',

@@ -23,7 +23,7 @@ export const yearInReview: Translation['yearInReview'] = {
   topHabit: {
     title: 'Hábito destacado',
     summary: 'El hábito que coincidió más claramente con un mejor ánimo.',
-    none: 'En los registros de este año, ningún hábito destaca por un mejor ánimo.',
+    none: 'En los registros de este año, ningún hábito coincidió claramente con un mejor ánimo.',
   },
   highlights: 'Lo más destacado',
   bestMonth: 'Mejor mes',
