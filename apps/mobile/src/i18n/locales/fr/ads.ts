@@ -5,7 +5,7 @@ export const ads: Translation['ads'] = {
   sectionTitle: 'Publicités',
   footnote:
     'Les publicités ne sont pas personnalisées. Les annonceurs ne voient jamais ce que vous notez.',
-  remove: 'Retirer les publicités',
+  remove: 'Supprimer les publicités',
   privacyOptions: 'Confidentialité des publicités',
   privacyOptionsFailed:
     'Impossible d’ouvrir le formulaire. Vérifiez votre connexion, puis réessayez.',

@@ -17,11 +17,11 @@ export const app: Translation['app'] = {
   retry: 'Réessayer',
   loading: 'Chargement',
   pro: 'Pro',
-  saveFailed: 'L’enregistrement a échoué. Vérifiez l’espace libre du téléphone et réessayez.',
+  saveFailed: 'L’enregistrement a échoué. Vérifiez l’espace libre du téléphone, puis réessayez.',
   discardTitle: 'Abandonner les modifications ?',
   discardMessage: 'Elles n’ont pas été enregistrées.',
   discard: 'Abandonner',
-  keepEditing: 'Continuer',
+  keepEditing: 'Continuer à modifier',
   openFailedTitle: 'Impossible d’ouvrir vos données',
   openFailedMessage:
     'Rien n’a été supprimé. Vérifiez qu’il reste de l’espace et que l’app est à jour, puis réessayez.',

@@ -13,12 +13,12 @@ export const challenges: Translation['challenges'] = {
   },
   goal: {
     mood_streak: 'Notez votre humeur {{target}} jours de suite',
-    journal_days: 'Écrivez dans votre journal pendant {{target}} jours',
-    all_habits: 'Cochez toutes vos habitudes pendant {{target}} jours',
+    journal_days: 'Écrivez dans votre journal {{target}} jours au total',
+    all_habits: 'Cochez toutes vos habitudes {{target}} jours au total',
     mood_total: 'Notez votre humeur {{target}} jours au total',
-    sleep_days: 'Dormez au moins 7 heures pendant {{target}} nuits',
+    sleep_days: 'Cumulez {{target}} nuits d’au moins 7 heures',
   },
-  progress: '{{progress}} sur {{target}} jours',
+  progress: '{{progress}}/{{target}} jours',
   startedOn: 'Depuis le {{date}}',
   completed: 'Réussi',
   start: 'Commencer',
@@ -30,7 +30,8 @@ export const challenges: Translation['challenges'] = {
   keepGoing: 'Continuer',
   celebration: 'Bravo ! Vous avez réussi le défi « {{name}} ».',
   note: {
-    needsSleepData: 'Nécessite les données de sommeil d’Apple Santé, à connecter dans Réglages.',
+    needsSleepData:
+      'Nécessite des données de sommeil. Vous pouvez connecter Apple Santé dans les réglages.',
     healthUnavailable:
       'Nécessite des données de sommeil, que l’app ne peut pas lire sur cet appareil.',
     needsHabit: 'Ajoutez une habitude pour que les jours comptent.',

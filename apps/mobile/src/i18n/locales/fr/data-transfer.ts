@@ -3,23 +3,24 @@ import type { Translation } from '../../translation';
 export const dataTransfer: Translation['dataTransfer'] = {
   sectionTitle: 'Vos données',
   footnote:
-    'Les sauvegardes et les exports contiennent tout votre journal et ne sont pas chiffrés. Gardez-les en lieu sûr.',
+    'Les sauvegardes et les exports contiennent toutes vos données et ne sont pas chiffrés. Gardez-les en lieu sûr.',
   onboardingTitle: 'Vous tenez déjà un journal ?',
   import: 'Importer depuis une autre app',
   importDescription: 'Daylio, Loop ou Pixy',
   exportCsv: 'Exporter en CSV',
   exportCsvDescription: 'Pour les tableurs',
   exportJson: 'Exporter en JSON',
-  fileFailed: 'Le fichier n’a pas pu être créé. Vérifiez l’espace libre du téléphone et réessayez.',
+  fileFailed:
+    'Le fichier n’a pas pu être créé. Vérifiez l’espace libre du téléphone, puis réessayez.',
   backup: {
     create: 'Créer une sauvegarde',
     lastCreated: 'Dernier fichier créé le {{date}}',
-    neverCreated: 'Aucune créée sur ce téléphone',
+    neverCreated: 'Aucune sauvegarde créée sur ce téléphone',
   },
   reminder: {
     title: 'Et si vous faisiez une sauvegarde ?',
     message:
-      'Vous avez noté au moins un mois sans sauvegarde. Un fichier de sauvegarde protège votre journal en cas de perte du téléphone.',
+      'Vous avez au moins un mois de données non sauvegardées. Une sauvegarde les protège en cas de perte du téléphone.',
     dismiss: 'Plus tard',
   },
   restore: {
@@ -28,18 +29,18 @@ export const dataTransfer: Translation['dataTransfer'] = {
     replace: {
       question: 'Remplacer toutes les données ?',
       consequence:
-        'La sauvegarde remplace votre journal sur ce téléphone. Vous pourrez revenir en arrière jusqu’à votre prochaine modification.',
+        'La sauvegarde remplace toutes vos données sur ce téléphone. Vous pourrez revenir en arrière jusqu’à votre prochaine modification.',
       action: 'Tout remplacer',
     },
     fresh: {
       question: 'Restaurer cette sauvegarde ?',
-      consequence: 'Il n’y a encore aucune entrée sur ce téléphone : rien ne sera perdu.',
+      consequence: 'Vous n’avez encore rien noté sur ce téléphone : rien ne sera perdu.',
       action: 'Restaurer la sauvegarde',
     },
     progress: 'Restauration…',
     done: 'Votre sauvegarde est restaurée',
     writeFailed:
-      'Cela n’a pas fonctionné et rien n’a été modifié. Vérifiez l’espace libre du téléphone et réessayez.',
+      'L’opération a échoué et rien n’a été modifié. Vérifiez l’espace libre du téléphone, puis réessayez.',
     rejectedTitle: 'Impossible de restaurer ce fichier',
     otherAppTitle: 'Ce fichier vient d’une autre app',
     nothingChanged: 'Rien n’a été modifié.',
@@ -48,10 +49,10 @@ export const dataTransfer: Translation['dataTransfer'] = {
   },
   summary: {
     inFile: 'Dans la sauvegarde',
-    toReplace: 'Sur ce téléphone, à remplacer',
-    onPhone: 'Maintenant sur ce téléphone',
+    toReplace: 'Sera remplacé sur ce téléphone',
+    onPhone: 'Actuellement sur ce téléphone',
     dateRange: '{{start}} – {{end}}',
-    moodEntryCount: 'Humeurs du jour',
+    moodEntryCount: 'Humeurs notées',
     journalEntryCount: 'Entrées de journal',
     habitCount: 'Habitudes',
     doneLogCount: 'Habitudes cochées',
@@ -61,8 +62,8 @@ export const dataTransfer: Translation['dataTransfer'] = {
     availability: 'Possible jusqu’à votre prochaine modification',
     hint: 'Jusqu’à votre prochaine modification, vous pouvez revenir en arrière ici ou dans les réglages.',
     question: 'Revenir sur la restauration ?',
-    consequence: 'Votre journal redeviendra tel qu’il était avant la restauration.',
-    done: 'Vos données précédentes sont de retour.',
+    consequence: 'Vous retrouverez vos données telles qu’elles étaient avant la restauration.',
+    done: 'Vos données précédentes ont été rétablies.',
   },
   failure: {
     unreadable:
@@ -76,14 +77,14 @@ export const dataTransfer: Translation['dataTransfer'] = {
     truncated:
       'Il en manque la fin, peut-être à cause d’un téléchargement interrompu. Copiez de nouveau la sauvegarde sur votre téléphone.',
     otherApp:
-      'Ce n’est pas une sauvegarde, mais vous pouvez l’importer. Ses entrées s’ajouteront à votre journal.',
+      'Ce n’est pas une sauvegarde, mais vous pouvez l’importer. Ses données s’ajouteront aux vôtres.',
     notBackup:
       'Ce n’est pas une sauvegarde de cette app. Cherchez un fichier dont le nom commence par « mood-journal-backup ».',
     newerVersion:
       'Il a été créé par une version plus récente de l’app. Mettez-la à jour, puis réessayez.',
     invalidTable: 'La table « {{table}} » est absente ou endommagée.',
     invalidRecord:
-      'La ligne {{row}} de la table « {{table}} » a une valeur manquante ou non valide.',
+      'La ligne {{row}} de la table « {{table}} » contient une valeur manquante ou non valide.',
     duplicateId:
       'La ligne {{row}} de la table « {{table}} » répète l’identifiant d’une ligne précédente.',
     duplicateDate:
@@ -101,6 +102,6 @@ export const dataTransfer: Translation['dataTransfer'] = {
     fieldLabel: 'Saisissez {{word}} pour confirmer',
     action: 'Tout supprimer',
     done: 'Toutes vos données ont été supprimées.',
-    failed: 'Tout n’a pas pu être supprimé. Vérifiez l’espace libre du téléphone et réessayez.',
+    failed: 'Tout n’a pas pu être supprimé. Vérifiez l’espace libre du téléphone, puis réessayez.',
   },
 };

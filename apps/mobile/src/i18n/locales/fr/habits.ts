@@ -3,7 +3,7 @@ import type { Translation } from '../../translation';
 export const habits: Translation['habits'] = {
   add: 'Ajouter une habitude',
   emptyTitle: 'Commencez par une petite habitude',
-  emptyMessage: 'Cochez-la dans Aujourd’hui et découvrez peu à peu son lien avec votre humeur.',
+  emptyMessage: 'Cochez-la dans « Aujourd’hui » et découvrez peu à peu son lien avec votre humeur.',
   suggestionsTitle: 'Besoin d’une idée ?',
   suggestion: {
     walk: 'Marcher',
@@ -21,9 +21,9 @@ export const habits: Translation['habits'] = {
   readOnly: 'Lecture seule',
   limit: {
     title: 'Habitudes illimitées',
-    reached: 'L’offre gratuite comprend {{limit}} habitudes actives.',
+    reached: 'La version gratuite comprend {{limit}} habitudes actives.',
     exceeded:
-      'Avec l’offre gratuite, seules vos {{limit}} premières habitudes peuvent être cochées et modifiées. Réorganisez-les ou archivez-en pour choisir lesquelles.',
+      'En version gratuite, seules vos {{limit}} premières habitudes peuvent être cochées et modifiées. Réorganisez-les ou archivez-en pour choisir lesquelles.',
   },
   reorder: {
     start: 'Réorganiser les habitudes',
@@ -54,13 +54,13 @@ export const habits: Translation['habits'] = {
     unarchive: 'Désarchiver',
     delete: 'Supprimer l’habitude',
     deleteTitle: 'Supprimer « {{name}} » ?',
-    deleteMessage: 'Tout son historique sera aussi supprimé. Cette action est irréversible.',
+    deleteMessage: 'Tout son historique sera aussi supprimé. Cette action est définitive.',
   },
   calendar: {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
-    summary_one: '{{doneCount}} sur {{count}} jour',
-    summary_other: '{{doneCount}} sur {{count}} jours',
+    summary_one: '{{doneCount}}/{{count}} jour',
+    summary_other: '{{doneCount}}/{{count}} jours',
     editHint: 'Touchez aujourd’hui ou l’un des 7 jours précédents pour le modifier.',
     status: {
       done: 'Fait',

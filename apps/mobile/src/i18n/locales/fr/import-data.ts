@@ -21,7 +21,7 @@ export const importData: Translation['importData'] = {
     description:
       'Le fichier ne contient que le nom de ces humeurs. Choisissez le visage le plus proche pour chacune.',
     progress: 'Associées : {{scoredCount}} sur {{totalCount}}',
-    edit: 'Revoir vos humeurs',
+    edit: 'Revoir mes humeurs',
   },
   preview: {
     title: 'Depuis {{appName}}',
@@ -36,19 +36,19 @@ export const importData: Translation['importData'] = {
   omissions: {
     title: 'Non importé',
     existingMoodDays: 'Humeurs des jours déjà notés',
-    existingJournalDays: 'Notes des jours qui ont déjà une entrée',
-    futureDays: 'Jours dans le futur',
+    existingJournalDays: 'Notes des jours qui ont déjà une entrée de journal',
+    futureDays: 'Dates futures',
     unreadableEntries: 'Entrées illisibles',
     photos: 'Photos et autres pièces jointes',
     goals: 'Objectifs (leurs activités peuvent devenir des habitudes ci-dessous)',
     extraFields: 'Détails comme les échelles, le sommeil ou les lieux',
-    amounts: 'Quantités des habitudes mesurables (les jours accomplis sont gardés)',
+    amounts: 'Quantités des habitudes mesurables (les jours accomplis sont conservés)',
   },
   activities: {
     title_one: '{{count}} activité',
     title_other: '{{count}} activités',
     description:
-      'Elles deviennent des étiquettes, pour voir ce qui accompagne votre humeur. Touchez-en une pour en faire une émotion ou une habitude.',
+      'Elles deviennent des étiquettes, pour voir ce qui est lié à votre humeur. Touchez-en une pour en faire une émotion ou une habitude.',
     habitHint:
       'Vous la cochez chaque jour. Les jours passés avec cette activité comptent comme accomplis.',
     habit: 'Habitude',
@@ -65,8 +65,8 @@ export const importData: Translation['importData'] = {
   result: {
     title: 'Votre historique est là',
     additions: 'Ajouté à votre journal',
-    openInsights: 'Voir vos tendances',
-    openHabits: 'Voir vos habitudes',
+    openInsights: 'Voir mes observations',
+    openHabits: 'Voir mes habitudes',
   },
   error: {
     unknownFormat:
@@ -79,11 +79,12 @@ export const importData: Translation['importData'] = {
     tooLarge:
       'Il contient trop de données. Si c’est une sauvegarde Daylio avec des photos, exportez plutôt un CSV depuis Daylio.',
     damagedFile: 'Il est incomplet ou endommagé. Exportez-le de nouveau depuis l’autre app.',
-    missingColumn: 'La colonne « {{value}} » manque. Exportez-le de nouveau depuis l’autre app.',
+    missingColumn:
+      'La colonne « {{value}} » est absente. Exportez de nouveau le fichier depuis l’autre app.',
     ambiguousDateOrder:
-      'Impossible de distinguer le jour du mois dans une date comme « {{value}} ». Utilisez l’export d’origine ou le format 2025-12-31.',
+      'Impossible de distinguer le jour et le mois dans une date comme « {{value}} ». Utilisez l’export d’origine ou le format 2025-12-31.',
     unreadableDates:
-      'Les dates comme « {{value}} » sont illisibles. Exportez-le de nouveau ou utilisez le format 2025-12-31.',
+      'Les dates comme « {{value}} » sont illisibles. Exportez de nouveau le fichier ou utilisez le format 2025-12-31.',
     noEntries: 'Il ne contient aucune entrée lisible. Vérifiez l’export dans l’autre app.',
   },
 };

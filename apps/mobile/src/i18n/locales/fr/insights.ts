@@ -34,8 +34,8 @@ export const insights: Translation['insights'] = {
       'Il est très peu probable que ce soit un simple hasard. Ce lien tient sur au moins six semaines de données, même compte tenu des week-ends et des lentes évolutions de votre humeur.',
   },
   patterns: {
-    title: 'Ce qui accompagne votre humeur',
-    summary: 'Votre humeur les jours avec, comparée aux jours sans.',
+    title: 'Ce qui est lié à votre humeur',
+    summary: 'Pour chaque élément, votre humeur les jours avec et les jours sans.',
     empty:
       'Rien à comparer pour l’instant. Cochez vos habitudes et étiquetez vos activités : les liens apparaîtront ici.',
     dayCounts: '{{withCount}} jours avec, {{withoutCount}} sans',
@@ -47,7 +47,7 @@ export const insights: Translation['insights'] = {
   unqualified: {
     missing: 'Pour comparer, il manque : {{days}}',
     footnote:
-      'Une comparaison demande {{minimum}} jours notés avec l’habitude et {{minimum}} sans. Inutile d’en sauter une pour autant.',
+      'Une comparaison demande {{minimum}} jours notés avec l’habitude et {{minimum}} sans. Inutile de sauter un jour pour autant.',
   },
   weekdays: {
     title: 'Humeur par jour de la semaine',

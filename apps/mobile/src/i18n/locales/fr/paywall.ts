@@ -5,11 +5,11 @@ export const paywall: Translation['paywall'] = {
   benefits: {
     weekly: {
       title: 'Observations hebdomadaires',
-      description: 'Ce qui a accompagné votre humeur la semaine passée',
+      description: 'Ce qui était lié à votre humeur la semaine passée',
     },
     coaching: {
       title: 'Conseil du jour',
-      description: 'Une petite idée tirée de vos 7 derniers jours',
+      description: 'Une petite idée inspirée de votre semaine',
     },
     habits: {
       title: 'Habitudes illimitées',
@@ -24,7 +24,7 @@ export const paywall: Translation['paywall'] = {
       description: 'Rien que vous et votre journée',
     },
   },
-  planLabel: 'Formule',
+  planLabel: 'Abonnement',
   plans: {
     yearly: {
       name: 'Annuel',
@@ -41,7 +41,7 @@ export const paywall: Translation['paywall'] = {
   startTrial: 'Commencer l’essai gratuit',
   subscribe: 'S’abonner',
   renewalTerms:
-    'Votre compte de la boutique est débité à la souscription ou à la fin de l’essai gratuit. L’abonnement se renouvelle automatiquement, sauf résiliation au moins 24 heures avant la fin de l’essai ou de la période en cours. Vous pouvez résilier à tout moment depuis ce compte.',
+    'Votre compte sur la boutique d’apps est débité à la souscription ou à la fin de l’essai gratuit. L’abonnement se renouvelle automatiquement, sauf résiliation au moins 24 heures avant la fin de l’essai ou de la période en cours. Vous pouvez résilier à tout moment depuis ce compte.',
   terms: 'Conditions d’utilisation',
   privacy: 'Confidentialité',
   linkFailed: 'Impossible d’ouvrir cette page.',

@@ -17,7 +17,7 @@ export const tags: Translation['tags'] = {
   },
   hidden: 'Masquée',
   hide: 'Masquer cette étiquette',
-  hideHint: 'Elle reste sur les jours qui l’ont déjà',
+  hideHint: 'Elle est conservée sur les jours déjà notés',
   error: {
     labelRequired: 'Donnez un nom à l’étiquette.',
     labelTooLong: 'Utilisez {{maxLength}} caractères au maximum.',

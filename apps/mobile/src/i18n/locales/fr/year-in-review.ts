@@ -23,7 +23,7 @@ export const yearInReview: Translation['yearInReview'] = {
   topHabit: {
     title: 'Habitude phare',
     summary: 'L’habitude la plus nettement associée à une meilleure humeur.',
-    none: 'Aucune habitude ne se distingue par une meilleure humeur cette année-là.',
+    none: 'Sur cette année, aucune habitude n’est nettement associée à une meilleure humeur.',
   },
   highlights: 'Temps forts',
   bestMonth: 'Meilleur mois',
