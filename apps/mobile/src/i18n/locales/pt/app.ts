@@ -24,7 +24,7 @@ export const app: Translation['app'] = {
   keepEditing: 'Continuar editando',
   openFailedTitle: 'Não foi possível abrir seus dados',
   openFailedMessage:
-    'Nada foi excluído. Confira se há espaço livre e se o app está atualizado e tente de novo.',
+    'Nada foi excluído. Confira se há espaço livre e se o app está atualizado. Depois, tente de novo.',
   errorTitle: 'Algo deu errado',
   errorMessage: 'Tudo o que você salvou continua no seu celular.',
 };

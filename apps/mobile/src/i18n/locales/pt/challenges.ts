@@ -13,9 +13,9 @@ export const challenges: Translation['challenges'] = {
   },
   goal: {
     mood_streak: 'Registre seu humor por {{target}} dias seguidos',
-    journal_days: 'Escreva no diário em {{target}} dias',
-    all_habits: 'Conclua todos os seus hábitos em {{target}} dias',
-    mood_total: 'Registre seu humor em {{target}} dias no total',
+    journal_days: 'Escreva no diário em {{target}} dias diferentes',
+    all_habits: 'Cumpra todos os seus hábitos em {{target}} dias diferentes',
+    mood_total: 'Registre seu humor por {{target}} dias no total',
     sleep_days: 'Durma pelo menos 7 horas em {{target}} noites',
   },
   progress: '{{progress}} de {{target}} dias',

@@ -3,7 +3,8 @@ import type { Translation } from '../../translation';
 export const habits: Translation['habits'] = {
   add: 'Adicionar hábito',
   emptyTitle: 'Comece com um pequeno hábito',
-  emptyMessage: 'Marque-o em Hoje e veja, com o tempo, como ele se relaciona com seu humor.',
+  emptyMessage:
+    'Marque o hábito em “Hoje” e veja, com o tempo, como ele se relaciona com seu humor.',
   suggestionsTitle: 'Quer uma ideia?',
   suggestion: {
     walk: 'Caminhar',
@@ -61,7 +62,7 @@ export const habits: Translation['habits'] = {
     nextMonth: 'Próximo mês',
     summary_one: '{{doneCount}} de {{count}} dia',
     summary_other: '{{doneCount}} de {{count}} dias',
-    editHint: 'Toque em hoje ou em um dos 7 dias anteriores para alterar.',
+    editHint: 'Toque no dia de hoje ou em um dos 7 anteriores para alterar.',
     status: {
       done: 'Feito',
       missed: 'Não feito',

@@ -19,12 +19,12 @@ export const importData: Translation['importData'] = {
   moods: {
     title: 'Associe seus humores',
     description:
-      'O arquivo só traz o nome destes humores. Escolha o rosto que mais combina com cada um.',
+      'O arquivo só traz o nome destes humores. Escolha a carinha que mais combina com cada um.',
     progress: 'Associados: {{scoredCount}} de {{totalCount}}',
-    edit: 'Revisar seus humores',
+    edit: 'Revisar meus humores',
   },
   preview: {
-    title: 'Do {{appName}}',
+    title: 'Dados do {{appName}}',
     description: 'Tudo o que já está no seu diário continua como está.',
     additions: 'Será adicionado',
     habitLimit:
@@ -36,9 +36,9 @@ export const importData: Translation['importData'] = {
   omissions: {
     title: 'Fica de fora',
     existingMoodDays: 'Humores de dias que já têm um registro',
-    existingJournalDays: 'Notas de dias que já têm uma entrada',
-    futureDays: 'Dias no futuro',
-    unreadableEntries: 'Entradas ilegíveis',
+    existingJournalDays: 'Notas de dias que já têm anotação no diário',
+    futureDays: 'Datas futuras',
+    unreadableEntries: 'Registros ilegíveis',
     photos: 'Fotos e outros anexos',
     goals: 'Metas (as atividades delas podem virar hábitos abaixo)',
     extraFields: 'Detalhes extras, como escalas, sono ou locais',
@@ -48,7 +48,7 @@ export const importData: Translation['importData'] = {
     title_one: '{{count}} atividade',
     title_other: '{{count}} atividades',
     description:
-      'Elas viram etiquetas, para você ver o que acompanha seu humor. Toque em uma para transformá-la em sentimento ou hábito.',
+      'Elas viram etiquetas, para você ver o que tem a ver com seu humor. Toque em uma para transformá-la em sentimento ou hábito.',
     habitHint: 'Você marca todo dia. Os dias passados com esta atividade contam como concluídos.',
     habit: 'Hábito',
     dayCount_one: '{{formattedCount}} dia',
@@ -57,30 +57,31 @@ export const importData: Translation['importData'] = {
   weekdays: {
     title: 'Em quais dias da semana?',
     description:
-      'Aqui os hábitos têm dias fixos, e os seus mais frequentes já estão marcados. Dias pulados ou não previstos não contam como perdidos.',
+      'Aqui os hábitos têm dias fixos, e os seus mais frequentes já estão marcados. Dias pulados ou não planejados não contam como perdidos.',
     frequency_one: 'Até agora: uma vez a cada {{dayCount}} dias',
     frequency_other: 'Até agora: {{count}} vezes a cada {{dayCount}} dias',
   },
   result: {
     title: 'Seu histórico chegou',
     additions: 'Adicionado ao seu diário',
-    openInsights: 'Ver seus padrões',
-    openHabits: 'Ver seus hábitos',
+    openInsights: 'Ver meus padrões',
+    openHabits: 'Ver meus hábitos',
   },
   error: {
     unknownFormat:
-      'Ele não é um arquivo do Daylio (backup ou CSV), do Loop Habit Tracker (zip) nem do Pixy (JSON ou CSV). Se você o editou em uma planilha, salve como CSV com o cabeçalho.',
-    ownBackup: 'Ele é um backup deste app. Você pode restaurá-lo.',
-    databaseFile: 'Ele é um backup de banco de dados. No Loop Habit Tracker, exporte como CSV.',
+      'Não é um arquivo do Daylio (backup ou CSV), do Loop Habit Tracker (zip) nem do Pixy (JSON ou CSV). Se você o editou em uma planilha, salve como CSV com o cabeçalho.',
+    ownBackup: 'O arquivo é um backup deste app. Você pode restaurá-lo.',
+    databaseFile:
+      'O arquivo é um backup de banco de dados. No Loop Habit Tracker, exporte como CSV.',
     notUtf8: 'O texto não está salvo como UTF-8. Use o arquivo original ou salve como “CSV UTF-8”.',
     tooLarge:
-      'Ele tem dados demais. Se for um backup do Daylio com fotos, exporte um CSV no Daylio.',
-    damagedFile: 'Ele está incompleto ou danificado. Exporte-o de novo no outro app.',
-    missingColumn: 'Falta a coluna “{{value}}”. Exporte-o de novo no outro app.',
+      'O arquivo tem dados demais. Se for um backup do Daylio com fotos, exporte um CSV no Daylio.',
+    damagedFile: 'O arquivo está incompleto ou danificado. Exporte-o de novo no outro app.',
+    missingColumn: 'Falta a coluna “{{value}}”. Exporte o arquivo de novo no outro app.',
     ambiguousDateOrder:
-      'Em datas como “{{value}}”, não dá para distinguir o dia do mês. Use o arquivo original ou escreva as datas como 2025-12-31.',
+      'Em datas como “{{value}}”, não dá para saber qual é o dia e qual é o mês. Use o arquivo original ou escreva as datas como 2025-12-31.',
     unreadableDates:
       'Não é possível ler datas como “{{value}}”. Exporte de novo ou escreva as datas como 2025-12-31.',
-    noEntries: 'Ele não tem entradas legíveis. Confira a exportação no outro app.',
+    noEntries: 'O arquivo não tem registros legíveis. Confira a exportação no outro app.',
   },
 };

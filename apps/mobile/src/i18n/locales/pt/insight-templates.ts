@@ -14,32 +14,32 @@ export const insightTemplates: Translation['insightTemplates'] = {
   higher: '{{gap}} mais alto',
   lower: '{{gap}} mais baixo',
   evidence: {
-    early: 'Ainda pode ser acaso, então vamos continuar acompanhando.',
-    likely: 'Provavelmente não é acaso.',
-    strong: 'É muito improvável que seja acaso.',
+    early: 'Ainda pode ser coincidência, então vamos continuar acompanhando.',
+    likely: 'Provavelmente não é coincidência.',
+    strong: 'É muito improvável que seja coincidência.',
   },
   moodChange:
     'Naquela semana, seu humor médio foi {{average}}, ou seja, {{difference}} que nas semanas anteriores.',
   habitChange_zero:
-    'O hábito “{{name}}” teve uma pausa naquela semana, depois de {{previousCount}} dias na anterior.',
+    'Naquela semana, você deu uma pausa no hábito “{{name}}”, depois de cumpri-lo em {{previousCount}} dias na anterior.',
   habitChange_one:
-    'Naquela semana, você cumpriu o hábito “{{name}}” em {{count}} dia, contra {{previousCount}} na anterior.',
+    'Naquela semana, você cumpriu o hábito “{{name}}” uma vez, contra {{previousCount}} na anterior.',
   habitChange_other:
-    'Naquela semana, você cumpriu o hábito “{{name}}” em {{count}} dias, contra {{previousCount}} na anterior.',
+    'Naquela semana, você cumpriu o hábito “{{name}}” {{count}} vezes, contra {{previousCount}} na anterior.',
   stableWeekday:
-    'Até agora, {{weekday}} é o seu dia mais estável, com média de {{average}} em {{dayCount}} registros.',
-  bestDay: 'Seu melhor dia foi {{weekday}}: nota {{score}}, para uma média de {{average}}.',
-  summary: 'Seu humor médio foi {{average}} de 5 em {{dayCount}} registros.',
-  topScore_one: 'Sua nota mais alta foi {{score}}, em {{count}} dia.',
-  topScore_other: 'Sua nota mais alta foi {{score}}, em {{count}} dias.',
-  sameScore: 'Foi igual todas as vezes.',
+    'Até agora, seu dia mais estável é {{weekday}}, com média de {{average}} em {{dayCount}} registros.',
+  bestDay: 'Seu melhor dia foi {{weekday}}, com nota {{score}}. A média foi {{average}}.',
+  summary: 'Em {{dayCount}} registros, seu humor médio foi {{average}} de 5.',
+  topScore_one: 'Sua nota mais alta foi {{score}} e apareceu uma vez.',
+  topScore_other: 'Sua nota mais alta foi {{score}} e apareceu {{count}} vezes.',
+  sameScore: 'A nota foi sempre a mesma.',
   notCausal: 'Isso não quer dizer que o hábito seja a causa.',
   coaching: {
     linked_habit: {
       1: 'Seu humor médio foi {{difference}} nos dias em que você cumpriu o hábito “{{name}}”.',
     },
     gentle_habit: {
-      1: 'Os últimos dias parecem ter sido pesados. Manter o hábito “{{name}}” é um pequeno jeito de se cuidar.',
+      1: 'Os últimos dias parecem ter sido pesados. Manter o hábito “{{name}}” é um jeito simples de se cuidar.',
     },
     continue_habit: {
       1: 'Você está em um bom ritmo com o hábito “{{name}}”: {{doneCount}} de {{scheduledCount}} vezes nos últimos sete dias.',
@@ -53,37 +53,37 @@ export const insightTemplates: Translation['insightTemplates'] = {
     },
     start_habit: {
       1: 'O hábito “{{name}}” está na sua lista.',
-      2: 'Aí está uma nova chance para o hábito “{{name}}”.',
+      2: 'Você tem uma nova chance de cumprir o hábito “{{name}}”.',
       3: 'É um bom dia para o hábito “{{name}}”.',
     },
   },
   tips: {
     habit: {
-      1: 'Escolha para ele um horário tranquilo hoje.',
-      2: 'Hoje, junte-o a algo que você já faz.',
+      1: 'Escolha um horário tranquilo para isso hoje.',
+      2: 'Hoje, tente encaixar esse hábito em algo que você já faz.',
       3: 'Tire um momento hoje para lembrar por que você o escolheu.',
-      4: 'Deixe um bilhete sobre ele em um lugar à vista hoje.',
+      4: 'Hoje, deixe um bilhete em um lugar visível para se lembrar.',
       5: 'Planeje um pequeno agrado para depois de marcá-lo hoje.',
       6: 'Se precisar de algo para ele hoje, já deixe pronto.',
       7: 'Pense no que pode atrapalhar hoje e em como contornar.',
       8: 'Ao marcá-lo hoje, faça uma pausa e repare em como você se sente.',
       9: 'Coloque um alarme hoje, para não precisar ficar lembrando.',
       10: 'Imagine onde você vai estar hoje quando chegar a hora.',
-      11: 'Pense em algo que o deixaria mais agradável hoje.',
+      11: 'Pense em um jeito de tornar esse momento mais agradável hoje.',
     },
     rest: {
       1: 'Os últimos dias parecem ter sido pesados. Reserve hoje dez minutos de calma, sem nada para resolver.',
       2: 'Tem sido uma fase difícil. Mande hoje uma mensagem curta para alguém de confiança.',
       3: 'Depois de dias difíceis, as pequenas coisas contam. Tome hoje algo quente, sem pressa.',
       4: 'Você teve vários dias difíceis. Alguns minutos de luz do dia já são uma boa meta para hoje.',
-      5: 'A semana não foi fácil. Hoje, fale com você como falaria com alguém querido.',
+      5: 'A semana não foi fácil. Hoje, trate-se com o carinho que você teria com uma pessoa querida.',
     },
     reflect: {
       1: 'Faça uma pausa hoje, respire devagar três vezes e repare em como você se sente.',
       2: 'Saia por cinco minutos hoje e deixe o celular no bolso.',
       3: 'Hoje à noite, escreva uma frase sobre um momento que você quer guardar.',
       4: 'Mande um oi hoje para alguém de quem você não tem notícias há um tempo.',
-      5: 'Escolha uma coisinha boa para esperar do dia de hoje.',
+      5: 'Planeje uma coisinha boa para hoje.',
     },
     savor: {
       1: 'Você teve uma boa semana. Escolha algo de que gostou e repita hoje.',

@@ -21,7 +21,7 @@ export const insights: Translation['insights'] = {
     steps: '8.000 passos ou mais',
   },
   evidence: {
-    early: 'Pode ser acaso',
+    early: 'Pode ser coincidência',
     likely: 'Padrão provável',
     strong: 'Padrão claro',
   },
@@ -29,12 +29,12 @@ export const insights: Translation['insights'] = {
     early:
       'É o que seus registros mostram até agora, mas não é um padrão confiável. O acaso, o dia da semana ou uma mudança gradual no seu humor podem explicar isso. Vamos continuar acompanhando.',
     likely:
-      'É pouco provável que seja só acaso. O padrão se mantém em pelo menos três semanas de registros, mesmo considerando os fins de semana e as mudanças graduais no seu humor. Ele ainda pode sumir com mais registros.',
+      'É pouco provável que seja só coincidência. O padrão se mantém em pelo menos três semanas de registros, mesmo considerando os fins de semana e as mudanças graduais no seu humor. Ele ainda pode sumir com mais registros.',
     strong:
-      'É muito improvável que seja só acaso. O padrão se mantém em pelo menos seis semanas de registros, mesmo considerando os fins de semana e as mudanças graduais no seu humor.',
+      'É muito improvável que seja só coincidência. O padrão se mantém em pelo menos seis semanas de registros, mesmo considerando os fins de semana e as mudanças graduais no seu humor.',
   },
   patterns: {
-    title: 'O que acompanha seu humor',
+    title: 'O que tem a ver com seu humor',
     summary: 'Seu humor nos dias com cada item, comparado aos dias sem ele.',
     empty:
       'Ainda não há o que comparar. Marque seus hábitos e use etiquetas para o que fez, e os padrões vão aparecer aqui.',

@@ -17,7 +17,7 @@ export const monthlyReport: Translation['monthlyReport'] = {
   loggedDayCount: 'Dias com humor registrado',
   weekdays: 'Média por dia da semana',
   tags: 'Etiquetas mais usadas',
-  habits: 'Hábitos nos dias previstos',
+  habits: 'Hábitos nos dias planejados',
   doneDays: 'Dias cumpridos',
   dayRatio: '{{done}} de {{scheduled}}',
   insights: 'Descobertas',

@@ -7,7 +7,7 @@ export const music: Translation['music'] = {
     '1': 'Aconchego',
     '2': 'Ânimo suave',
     '3': 'Foco',
-    '4': 'Boas vibrações',
+    '4': 'Alto-astral',
     '5': 'Celebração',
   },
   description: {
@@ -19,8 +19,7 @@ export const music: Translation['music'] = {
   },
   open: 'Abrir no Spotify',
   privacyNote: 'Abre uma busca por playlists. O Spotify recebe apenas as palavras da busca.',
-  openFailed:
-    'Não foi possível abrir o Spotify. Verifique se o app ou um navegador está instalado.',
+  openFailed: 'Não foi possível abrir o Spotify. Confira se o app ou um navegador está instalado.',
   emptyTitle: 'Como você está hoje?',
   emptyMessage: 'Registre seu humor para receber músicas que combinam com ele.',
   checkIn: 'Registrar humor',

@@ -5,7 +5,7 @@ export const paywall: Translation['paywall'] = {
   benefits: {
     weekly: {
       title: 'Descobertas semanais',
-      description: 'O que acompanhou seu humor na semana passada',
+      description: 'O que teve a ver com seu humor na semana passada',
     },
     coaching: {
       title: 'Dicas diárias',
@@ -46,7 +46,7 @@ export const paywall: Translation['paywall'] = {
   privacy: 'Política de privacidade',
   linkFailed: 'Não foi possível abrir a página.',
   unreachableTitle: 'Não foi possível acessar a loja',
-  unreachableMessage: 'Confira sua conexão e se você fez login na loja.',
+  unreachableMessage: 'Confira se você tem conexão e se fez login na loja.',
   purchase: {
     unlocked: 'Agora você tem o Pro. Tudo está liberado.',
     pending:

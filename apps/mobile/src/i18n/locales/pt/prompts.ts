@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 
 export const prompts: Translation['prompts'] = {
   local: {
-    1: 'Que momento de hoje você gostaria de lembrar?',
+    1: 'De que momento de hoje você gostaria de se lembrar?',
     2: 'O que mais consumiu sua energia hoje?',
     3: 'Por qual pequena coisa você sente gratidão?',
     4: 'Em quem você pensou hoje, e por quê?',
@@ -13,14 +13,14 @@ export const prompts: Translation['prompts'] = {
     9: 'Em que momento de hoje você se sentiu mais você?',
     10: 'O que você fez hoje só para você?',
     11: 'Que conversa recente ficou na sua cabeça?',
-    12: 'O que você está esperando com alegria?',
+    12: 'O que você não vê a hora de acontecer?',
     13: 'O que foi difícil hoje, e como você lidou com isso?',
     14: 'Onde você se sentiu mais à vontade hoje?',
     15: 'O que você diria a alguém querido que tivesse vivido o seu dia?',
     16: 'O que você aprendeu sobre si ultimamente?',
     17: 'O que você gostou de ver, ouvir ou provar hoje?',
     18: 'Do que você precisa mais nesta semana?',
-    19: 'Pelo que você merece se elogiar hoje?',
+    19: 'Que elogio você merece hoje?',
     20: 'Se o dia de hoje tivesse um título, qual seria?',
     21: 'Que pensamento vive voltando?',
     22: 'Que gentileza você fez ou recebeu recentemente?',

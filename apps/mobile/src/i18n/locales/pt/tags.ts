@@ -13,7 +13,8 @@ export const tags: Translation['tags'] = {
   },
   kindHint: {
     feeling: 'Como você se sentiu. Sentimentos não são comparados com o seu humor.',
-    context: 'O que você fez, onde ou com quem. Em Descobertas, isso é comparado com o seu humor.',
+    context:
+      'O que você fez, onde ou com quem. Em “Descobertas”, isso é comparado com o seu humor.',
   },
   hidden: 'Oculta',
   hide: 'Ocultar esta etiqueta',

@@ -22,8 +22,8 @@ export const yearInReview: Translation['yearInReview'] = {
   },
   topHabit: {
     title: 'Hábito em destaque',
-    summary: 'O hábito que mais claramente acompanhou um humor melhor.',
-    none: 'Nos registros deste ano, nenhum hábito se destaca por um humor melhor.',
+    summary: 'O hábito mais claramente associado a um humor melhor.',
+    none: 'Nos registros deste ano, nenhum hábito está claramente associado a um humor melhor.',
   },
   highlights: 'Destaques',
   bestMonth: 'Melhor mês',
