@@ -5,7 +5,7 @@ import type { Services } from '../../services/services';
 /** What the background tasks read from the React tree. */
 export interface SyncContext {
   database: Database;
-  services: Services;
+  services: Pick<Services, 'clock' | 'idGenerator' | 'insightClient' | 'networkMonitor'>;
   locale: Locale;
   isPaid: boolean;
 }
