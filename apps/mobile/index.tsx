@@ -9,6 +9,7 @@ import { createAdService } from './src/platform/google-mobile-ads-ad-service';
 import { createHealthKitHealthSource } from './src/platform/healthkit-health-source';
 import { createHttpInsightClient } from './src/platform/http-insight-client';
 import { readPublicEnvironment } from './src/platform/public-environment';
+import { reloadOnTimeZoneChange } from './src/platform/time-zone-reload';
 import type { Services } from './src/services/services';
 
 const environment = readPublicEnvironment();
@@ -25,4 +26,5 @@ const services: Services = {
   openDatabase: async () => openDatabase(openExpoSqliteConnection('journal.db')),
 };
 
+reloadOnTimeZoneChange(services);
 registerRootComponent(() => <App services={services} />);
