@@ -7,10 +7,12 @@ import { SerialQueue } from './serial-queue';
 import { SqliteAdapter } from './sqlite-adapter';
 import type { SqliteConnection } from './sqlite-connection';
 
-// synchronous = full: a commit survives a power loss. secure_delete: deleted text is overwritten.
+// synchronous = full: a commit survives a power loss. On iOS that also needs fullfsync, because
+// fsync() does not flush the storage's cache there. secure_delete: deleted text is overwritten.
 const CONNECTION_PRAGMAS = `
   pragma journal_mode = wal;
   pragma synchronous = full;
+  pragma fullfsync = on;
   pragma secure_delete = on;
 `;
 
