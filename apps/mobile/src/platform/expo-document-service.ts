@@ -3,7 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { type DocumentService, PDF_PAGE_MARGIN } from '../services/document-service';
+import {
+  type DocumentService,
+  PDF_PAGE_MARGIN,
+  type PickedDocument,
+} from '../services/document-service';
 
 const OUTPUT_DIRECTORY_NAME = 'Generated';
 // expo-document-picker and expo-print write to these cache subdirectories on both platforms.
@@ -14,6 +18,8 @@ const LETTER_PAGE_SIZE = { width: 612, height: 792 };
 const LETTER_REGION_CODES = ['US', 'CA', 'MX', 'CL', 'CO', 'CR', 'GT', 'PA', 'PH', 'PR', 'VE'];
 
 export function createDocumentService(): DocumentService {
+  // Restore and Import pass a document to each other, so it can be read a second time.
+  const contentsByDocument = new WeakMap<PickedDocument, Promise<Uint8Array>>();
   return {
     async pickDocument() {
       // No MIME filter: providers report unreliable types, and formats are detected by content.
@@ -26,8 +32,10 @@ export function createDocumentService(): DocumentService {
       return { uri: asset.uri, name: asset.name, sizeBytes: new File(asset.uri).size };
     },
 
-    async readDocument({ uri }) {
-      return new File(uri).bytes();
+    readDocument(document) {
+      const content = contentsByDocument.get(document) ?? consumeCachedCopy(document);
+      contentsByDocument.set(document, content);
+      return content;
     },
 
     async shareFile({ name, mimeType, content }) {
@@ -53,6 +61,16 @@ export function createDocumentService(): DocumentService {
       CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name)).forEach(deleteIfExists);
     },
   };
+}
+
+/** Reads and deletes the picker's copy, which holds a whole diary and can hold another app's PIN. */
+async function consumeCachedCopy({ uri }: PickedDocument): Promise<Uint8Array> {
+  const file = new File(uri);
+  try {
+    return await file.bytes();
+  } finally {
+    deleteIfExists(file);
+  }
 }
 
 /** The file outlives the share sheet: an Android app may read it after the sheet has closed. */
