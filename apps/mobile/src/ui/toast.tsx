@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../hooks/create-required-context';
+import { useIsAppActive } from '../hooks/use-is-app-active';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radius, spacing } from './theme-tokens';
@@ -21,15 +22,17 @@ export { useShowToast };
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const showToast = useCallback((message: string) => setToast({ message }), []);
+  const isAppActive = useIsAppActive();
 
   useEffect(() => {
-    if (!toast) {
+    // The error of a save on backgrounding stays until the user has returned.
+    if (!toast || !isAppActive) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isAppActive]);
 
   return (
     <ShowToastContext value={showToast}>

@@ -1,6 +1,7 @@
 import { LOCKED_STATE, reduceLockState, UNLOCKED_STATE } from '@mood-habit-journal/domain';
-import { useCallback, useEffect, useEffectEvent, useReducer, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { useServices } from '../../hooks/app-contexts';
+import { useIsAppActive } from '../../hooks/use-is-app-active';
 import { useLifecycleListener } from '../../hooks/use-lifecycle-listener';
 import { useAuthenticate } from './use-authenticate';
 
@@ -45,12 +46,4 @@ export function useAppLock(isEnabled: boolean): AppLock {
   }
   const isLocked = state.status === 'locked' || state.status === 'authenticating';
   return { status: isLocked ? state.status : 'covered', requestUnlock };
-}
-
-function useIsAppActive(): boolean {
-  const { appLifecycle } = useServices();
-  return useSyncExternalStore(
-    useCallback((listener) => appLifecycle.subscribe(listener), [appLifecycle]),
-    () => appLifecycle.getState() === 'active',
-  );
 }

@@ -30,7 +30,8 @@ export function useShareUserData(format: OutputFormat): Action<[]> {
     const file = createFile(format, await fetchUserData(database), now, t);
     await systemUiTracker.track(() => documentService.shareFile(file));
     if (format === 'backup') {
-      await saveBackupDate(database, toLocalDate(now));
+      // The file is already shared, so a failure to store its date must not be reported as its own.
+      await saveBackupDate(database, toLocalDate(now)).catch(() => undefined);
     }
   }, t('dataTransfer.fileFailed'));
 }
