@@ -25,6 +25,8 @@ const RETRY_STATE: DeviceValue<RetryState | null> = { key: 'insightRetry', defau
  * It reads the context and the queue again after each response, since both may have changed.
  */
 export async function processRequestQueue(getContext: () => SyncContext): Promise<number | null> {
+  // First, so that an opt-out or a deletion during this call applies to the jobs.
+  const isOnline = await getContext().services.networkMonitor.isOnline();
   const context = getContext();
   const { database, services } = context;
   const jobs = await collectRequestJobs(context);
@@ -33,7 +35,6 @@ export async function processRequestQueue(getContext: () => SyncContext): Promis
   if (!job) {
     return null;
   }
-  const isOnline = await services.networkMonitor.isOnline();
   const retryDelayMs = getRetryDelayMs(retryState, job.status, services.clock.getNow());
 
   if (isOnline && retryDelayMs === 0) {

@@ -5,7 +5,8 @@ export type SaveStatus = 'unchanged' | 'unsaved' | 'saved' | 'failed';
 
 /** Debounces saves by AUTOSAVE_DELAY_MS, but never delays one beyond MAX_AUTOSAVE_DELAY_MS. */
 export class Autosaver {
-  private unsavedText: string | null = null;
+  // An object, so that a slow save cannot confirm a later edit that has the same text.
+  private unsavedEdit: { text: string } | null = null;
   private debounceTimer?: ReturnType<typeof setTimeout>;
   private deadlineTimer?: ReturnType<typeof setTimeout>;
 
@@ -16,10 +17,10 @@ export class Autosaver {
 
   scheduleSave(text: string): void {
     // After a failure, the status stays 'failed' until a save succeeds.
-    if (this.unsavedText === null) {
+    if (this.unsavedEdit === null) {
       this.onStatusChange('unsaved');
     }
-    this.unsavedText = text;
+    this.unsavedEdit = { text };
     clearTimeout(this.debounceTimer);
     this.debounceTimer = setTimeout(() => void this.flushText(), AUTOSAVE_DELAY_MS);
     this.deadlineTimer ??= setTimeout(() => void this.flushText(), MAX_AUTOSAVE_DELAY_MS);
@@ -28,18 +29,18 @@ export class Autosaver {
   /** Saves now. On failure it keeps the text for the next call and resolves to false. */
   async flushText(): Promise<boolean> {
     this.clearTimers();
-    const text = this.unsavedText;
-    if (text === null) {
+    const edit = this.unsavedEdit;
+    if (edit === null) {
       return true;
     }
     try {
-      await this.saveText(text);
+      await this.saveText(edit.text);
     } catch {
       this.onStatusChange('failed');
       return false;
     }
-    if (this.unsavedText === text) {
-      this.unsavedText = null;
+    if (this.unsavedEdit === edit) {
+      this.unsavedEdit = null;
       this.onStatusChange('saved');
     }
     return true;
@@ -47,7 +48,7 @@ export class Autosaver {
 
   discardText(): void {
     this.clearTimers();
-    this.unsavedText = null;
+    this.unsavedEdit = null;
   }
 
   private clearTimers(): void {

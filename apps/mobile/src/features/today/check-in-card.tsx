@@ -51,12 +51,14 @@ export function CheckInCard({
   if (entry === undefined || allTags === undefined) {
     return <LoadingState />;
   }
-  const dayDraft = draft?.date === date ? draft : null;
+  // A draft without a score outlives a restore or an import, which can add an entry or remove a tag.
+  const dayDraft = draft?.date === date && (draft.score !== null || !entry) ? draft : null;
   if (entry && !dayDraft && !isEditing) {
     return <CheckInSummary entry={entry} allTags={allTags} onEdit={() => setIsEditing(true)} />;
   }
 
-  const { score, tags } = dayDraft ?? entry ?? { score: null, tags: [] };
+  const { score, tags: tagKeys } = dayDraft ?? entry ?? { score: null, tags: [] };
+  const tags = tagKeys.filter((key) => allTags.some((tag) => tag.key === key));
   const question = t(date === today ? 'today.questionToday' : 'today.questionPast');
   return (
     <Card title={question}>

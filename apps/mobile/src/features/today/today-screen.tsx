@@ -31,8 +31,7 @@ export function TodayScreen({ notice, footer }: TodayScreenProps): ReactNode {
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
 
   const selectedDate = selection.selectedOn === today ? selection.date : today;
-  // A check-in begun before midnight keeps its day on screen until it is saved.
-  const date = draftState.draft?.score ? draftState.draft.date : selectedDate;
+  const date = draftState.pinnedDate ?? selectedDate;
 
   async function selectDate(nextDate: LocalDate): Promise<void> {
     if (await draftState.saveDraft()) {

@@ -16,6 +16,8 @@ export interface CheckInDraft {
 export interface CheckInDraftState {
   /** The unsaved input, or null if there is none. */
   draft: CheckInDraft | null;
+  /** The day that stays on screen across midnight, or null if no check-in is in progress. */
+  pinnedDate: LocalDate | null;
   setDraft: (draft: CheckInDraft | null) => void;
   /** Saves a draft that has a score. On failure it keeps the draft and resolves to false. */
   saveDraft: () => Promise<boolean>;
@@ -29,8 +31,16 @@ export function useCheckInDraft(): CheckInDraftState {
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const [draft, setDraft] = useState<CheckInDraft | null>(null);
+  // Tags without a score cannot be saved, so they pin their day only until the user leaves.
+  const [isInputActive, setIsInputActive] = useState(false);
+
+  function changeDraft(nextDraft: CheckInDraft | null): void {
+    setDraft(nextDraft);
+    setIsInputActive(true);
+  }
 
   async function saveDraft(): Promise<boolean> {
+    setIsInputActive(false);
     if (!draft?.score) {
       return true;
     }
@@ -53,5 +63,6 @@ export function useCheckInDraft(): CheckInDraftState {
     }
   });
 
-  return { draft, setDraft, saveDraft };
+  const pinnedDate = draft && (draft.score !== null || isInputActive) ? draft.date : null;
+  return { draft, pinnedDate, setDraft: changeDraft, saveDraft };
 }
