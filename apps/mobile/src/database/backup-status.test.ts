@@ -4,6 +4,8 @@ import { createTestDatabase } from '../../test/test-database';
 import { observeIsBackupDue, saveBackupDate } from './backup-status';
 import { restoreUserData } from './user-data';
 
+const TODAY = '2027-01-06';
+
 function buildLoggedDays(dayCount: number) {
   return buildUserData({ moodEntries: buildMoodEntries('2026-12-01', Array(dayCount).fill(3)) });
 }
@@ -15,7 +17,7 @@ describe('observeIsBackupDue', () => {
   ])('with %i logged days and no backup emits %s', async (dayCount, expected) => {
     const { database } = await createTestDatabase(buildLoggedDays(dayCount));
 
-    expect(await firstValueFrom(observeIsBackupDue(database))).toBe(expected);
+    expect(await firstValueFrom(observeIsBackupDue(database, TODAY))).toBe(expected);
   });
 
   it.each([
@@ -26,7 +28,7 @@ describe('observeIsBackupDue', () => {
 
     await saveBackupDate(database, backupDate);
 
-    expect(await firstValueFrom(observeIsBackupDue(database))).toBe(expected);
+    expect(await firstValueFrom(observeIsBackupDue(database, TODAY))).toBe(expected);
   });
 
   it('does not count the days that came from a backup file', async () => {
@@ -34,6 +36,6 @@ describe('observeIsBackupDue', () => {
 
     await restoreUserData(database, buildLoggedDays(31), new Date(2027, 0, 6));
 
-    expect(await firstValueFrom(observeIsBackupDue(database))).toBe(false);
+    expect(await firstValueFrom(observeIsBackupDue(database, TODAY))).toBe(false);
   });
 });

@@ -1,4 +1,4 @@
-import { BACKUP_REMINDER_DAY_COUNT, type LocalDate } from '@mood-habit-journal/domain';
+import { addDays, BACKUP_REMINDER_DAY_COUNT, type LocalDate } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { Database } from './database';
@@ -26,13 +26,15 @@ export function saveBackupDate(database: Database, date: LocalDate): Promise<voi
   ]);
 }
 
-export function observeIsBackupDue(database: Database): Observable<boolean> {
+export function observeIsBackupDue(database: Database, today: LocalDate): Observable<boolean> {
   return observeTables(database, [moodEntryTable, deviceValueTable], async () => {
     const resetDate = await fetchDeviceValue(database, BACKUP_REMINDER_RESET_DATE);
+    // A date that a wrong clock stored would suppress the reminder until that date.
+    const isResetDateValid = resetDate <= addDays(today, BACKUP_REMINDER_DAY_COUNT);
     const thresholdEntries = await fetchRecords(
       database,
       moodEntryTable,
-      Q.where('date', Q.gt(resetDate)),
+      Q.where('date', Q.gt(isResetDateValid ? resetDate : BACKUP_REMINDER_RESET_DATE.defaultValue)),
       Q.skip(BACKUP_REMINDER_DAY_COUNT - 1),
       Q.take(1),
     );

@@ -48,10 +48,12 @@ export function createHabit(input: HabitInput, id: string, sort: number, now: Da
 /** Returns the edited habit. A schedule change applies from `today`; earlier days keep theirs. */
 export function applyHabitInput(habit: Habit, input: HabitInput, today: LocalDate): Habit {
   const weekdays = getDueWeekdays(input);
-  if (weekdays.join() === getDueWeekdays(habit).join()) {
+  const [firstPeriod, ...laterPeriods] = habit.scheduleHistory;
+  // After the clock is set back, the schedule that the form shows is not yet in effect.
+  const hasFuturePeriod = laterPeriods.some((period) => period.start > today);
+  if (!hasFuturePeriod && weekdays.join() === getDueWeekdays(habit).join()) {
     return { ...habit, ...input };
   }
-  const [firstPeriod, ...laterPeriods] = habit.scheduleHistory;
   const pastPeriods = laterPeriods.filter((period) => period.start < today);
   return {
     ...habit,

@@ -37,7 +37,8 @@ export function shouldShowSupportCard(
   if (!hasLowStreak || !state) {
     return hasLowStreak;
   }
+  // `state.shownOn` is after `today` if the clock was set back.
   return state.shownOn === today
     ? !state.isDismissed
-    : countDaysBetween(state.shownOn, today) >= MIN_INTERVAL_DAY_COUNT;
+    : Math.abs(countDaysBetween(state.shownOn, today)) >= MIN_INTERVAL_DAY_COUNT;
 }

@@ -15,7 +15,7 @@ export function BackupReminderCard(): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
   const today = useToday();
-  const isBackupDue = useFocusedQuery(observeIsBackupDue);
+  const isBackupDue = useFocusedQuery(observeIsBackupDue, today);
   const backup = useShareUserData('backup');
   const dismissal = useAction(() => saveDeviceValue(database, BACKUP_REMINDER_RESET_DATE, today));
   if (!isBackupDue) {

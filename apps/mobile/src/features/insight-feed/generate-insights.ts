@@ -19,6 +19,7 @@ import {
 import { fetchAnalysisInput } from '../../database/daily-records';
 import type { Database } from '../../database/database';
 import { fetchInsight, fetchLatestInsights, prepareSaveInsight } from '../../database/insights';
+import { fetchLatestLoggedDates } from '../../database/logged-days';
 import { fetchLatestMoodEntries, fetchMoodEntries } from '../../database/mood-entries';
 import { fetchSettings } from '../../database/settings';
 import { writeChanges } from '../../database/write-records';
@@ -69,8 +70,9 @@ async function loadFirstDraft(database: Database, today: LocalDate): Promise<Ins
   ) {
     return null;
   }
-  const entries = await fetchLatestMoodEntries(database, ANALYSIS_DAY_COUNT);
-  const period = getFirstInsightPeriod(entries.map(({ date }) => date));
+  const period = getFirstInsightPeriod(
+    await fetchLatestLoggedDates(database, today, ANALYSIS_DAY_COUNT),
+  );
   if (!period) {
     return null;
   }

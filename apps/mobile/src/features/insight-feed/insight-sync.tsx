@@ -37,7 +37,7 @@ export function InsightSync(): ReactNode {
       .pipe(runSerially(() => generateFirstInsight(getContext())))
       .subscribe();
     return () => subscription.unsubscribe();
-  }, [database]);
+  }, [database, today]);
 
   useEffect(() => {
     const subscription = (isPaid ? observeInsightTriggers(database, 'paidInsights') : EMPTY)

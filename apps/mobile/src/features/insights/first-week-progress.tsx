@@ -14,7 +14,7 @@ export function FirstWeekProgress(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const loggedDates = useFocusedQuery(observeLatestLoggedDates, FIRST_INSIGHT_DAY_COUNT);
+  const loggedDates = useFocusedQuery(observeLatestLoggedDates, today, FIRST_INSIGHT_DAY_COUNT);
   if (!loggedDates || loggedDates.length === FIRST_INSIGHT_DAY_COUNT) {
     return null;
   }

@@ -24,7 +24,7 @@ export function observeLatestMoodOverview(
   database: Database,
   today: LocalDate,
 ): Observable<MoodOverview> {
-  return observeLatestLoggedDates(database, 1).pipe(
+  return observeLatestLoggedDates(database, today, 1).pipe(
     switchMap(([endDate = today]) => observeMoodOverview(database, getAnalysisRange(endDate))),
   );
 }

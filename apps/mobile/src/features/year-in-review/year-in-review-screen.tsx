@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { observeLoggedYears } from '../../database/logged-days';
+import { useToday } from '../../hooks/app-contexts';
 import { useQuery } from '../../hooks/use-query';
 import { useAppNavigation } from '../../navigation/routes';
 import { useScreenTitle } from '../../navigation/use-screen-title';
@@ -17,7 +18,7 @@ import { YearCards } from './year-cards';
 export function YearInReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const years = useQuery(observeLoggedYears);
+  const years = useQuery(observeLoggedYears, useToday());
   const [pickedYear, setPickedYear] = useState<number>();
   useScreenTitle(t('yearInReview.title'));
   if (!years) {
