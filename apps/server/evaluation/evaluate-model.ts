@@ -16,12 +16,17 @@ const { values: options } = parseArgs({
   },
 });
 
-printReport(await (options.replay === undefined ? runModel() : readSamples(options.replay)));
+const config = readConfig(process.env);
+
+printReport(
+  await (options.replay === undefined ? runModel() : readSamples(options.replay)),
+  config.minTokenProbability,
+);
 
 async function runModel(): Promise<Sample[]> {
   const samplesPerKey = parseIntegerOption('samples');
   const firstSeed = parseIntegerOption('seed');
-  const model = await loadLanguageModel(readConfig(process.env).model);
+  const model = await loadLanguageModel(config.model);
   const samples: Sample[] = [];
   for await (const sample of generateSamples(model, samplesPerKey, firstSeed)) {
     samples.push(sample);

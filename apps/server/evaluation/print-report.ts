@@ -6,11 +6,12 @@ import type { Sample } from './generate-samples';
 import { hasWrongNumber } from './plain-prompting';
 
 /** Prints every accepted message, the counts of rejection reasons, and one row per language. */
-export function printReport(samples: Sample[]): void {
+export function printReport(samples: Sample[], minTokenProbability: number): void {
   const acceptedLines = new Set<string>();
   const countsByResult: Record<string, number> = {};
   for (const sample of samples.filter((sample) => sample.method === 'constrained')) {
-    const result = findRejectionReason(sample, sample.completion) ?? 'accepted';
+    const result =
+      findRejectionReason(sample, sample.completion, minTokenProbability) ?? 'accepted';
     countsByResult[result] = (countsByResult[result] ?? 0) + 1;
     if (result === 'accepted') {
       acceptedLines.add(`${serializeKey(sample)}\t${sample.completion.text}`);
@@ -18,17 +19,25 @@ export function printReport(samples: Sample[]): void {
   }
   const rows = LANGUAGES.map((language) => [
     language,
-    summarizeSamples(samples.filter((sample) => sample.language === language)),
+    summarizeSamples(
+      samples.filter((sample) => sample.language === language),
+      minTokenProbability,
+    ),
   ]);
   console.log([...acceptedLines].sort().join('\n'));
   console.table(countsByResult);
-  console.table({ ...Object.fromEntries(rows), all: summarizeSamples(samples) });
+  console.table({
+    ...Object.fromEntries(rows),
+    all: summarizeSamples(samples, minTokenProbability),
+  });
 }
 
-function summarizeSamples(samples: Sample[]): Record<string, number> {
+function summarizeSamples(samples: Sample[], minTokenProbability: number): Record<string, number> {
   const constrained = samples.filter((sample) => sample.method === 'constrained');
   const plain = samples.filter((sample) => sample.method === 'plain');
-  const accepted = constrained.filter((sample) => !findRejectionReason(sample, sample.completion));
+  const accepted = constrained.filter(
+    (sample) => !findRejectionReason(sample, sample.completion, minTokenProbability),
+  );
   const totalMs = constrained.reduce((sum, sample) => sum + sample.durationMs, 0);
   const wrongNumber = plain.filter((sample) =>
     hasWrongNumber(sample.completion.text, sample.stats),

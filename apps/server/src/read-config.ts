@@ -12,6 +12,7 @@ export interface Config {
   logLevel: string;
   trustedProxies: string[];
   model: ModelOptions;
+  minTokenProbability: number;
   rateLimits: RateLimitOptions;
 }
 
@@ -25,6 +26,7 @@ const environmentSchema = Joi.object({
   TRUSTED_PROXIES: Joi.array().items(Joi.string().ip()).default([]),
   MODEL_URI: text.default(DEFAULT_MODEL_URI),
   MODEL_THREADS: positiveInteger,
+  MIN_TOKEN_PROBABILITY: Joi.number().min(0).max(1).empty('').default(0.5),
   RATE_LIMIT_PER_INSTALL: positiveInteger.default(30),
   RATE_LIMIT_PER_ADDRESS: positiveInteger.default(600),
   VALKEY_URL: text.uri({ scheme: ['redis', 'rediss'] }),
@@ -50,6 +52,7 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
       modelUri: resolveModelUri(variables.MODEL_URI, environment.INIT_CWD),
       threadCount: variables.MODEL_THREADS,
     },
+    minTokenProbability: variables.MIN_TOKEN_PROBABILITY,
     rateLimits: {
       maxPerInstall: variables.RATE_LIMIT_PER_INSTALL,
       maxPerAddress: variables.RATE_LIMIT_PER_ADDRESS,

@@ -10,7 +10,7 @@ const MODEL_TEXTS = [
   'So far, your mood was {comparison}. That could be chance.',
   'Overall, your mood was {comparison}. What do you recall about that week?',
   'You checked off {habit} on {days}. Pick a time for it today.',
-  'What surprised you today?',
+  'Take your time. What surprised you today?',
 ];
 
 async function startServerWithClient(environment = {}) {
@@ -38,7 +38,11 @@ describe("the app's HTTP client against the server", () => {
       stats: { action: 'plan_habit', habit: '{habit}', days_done: 2, days_scheduled: 7 },
       text: 'You checked off the habit “{habit}” on 2 of the 7 days it was due in the past week. Pick a time for it today.',
     },
-    { kind: 'prompt', stats: { score: 3, tags: ['calm'] }, text: 'What surprised you today?' },
+    {
+      kind: 'prompt',
+      stats: { score: 3, tags: ['calm'] },
+      text: 'Take your time. What surprised you today?',
+    },
   ])('receives the text for kind $kind', async ({ kind, stats, text }) => {
     const { client } = await startServerWithClient();
 

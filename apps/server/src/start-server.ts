@@ -13,7 +13,8 @@ const MISS_TIMEOUT_MS = 12_000;
 export async function startServer(config: Config, model: LanguageModel): Promise<FastifyInstance> {
   const pool: MessagePool = new MessagePool({
     keys: MESSAGE_KEYS,
-    generateMessage: (key, signal) => generateMessage(model, key, signal),
+    generateMessage: (key, signal) =>
+      generateMessage(model, key, config.minTokenProbability, signal),
     missTimeoutMs: MISS_TIMEOUT_MS,
     onError: (error) => app.log.error(error, 'Generation failed'),
   });

@@ -10,9 +10,12 @@ const SEED_COUNT = 2 ** 31;
 export async function generateMessage(
   model: LanguageModel,
   key: MessageKey,
+  minTokenProbability: number,
   signal?: AbortSignal,
 ): Promise<string | undefined> {
   const request = buildCompletionRequest(key, randomInt(SEED_COUNT));
   const completion = await model.generateCompletion(request, signal);
-  return findRejectionReason(key, completion) === undefined ? completion.text : undefined;
+  return findRejectionReason(key, completion, minTokenProbability) === undefined
+    ? completion.text
+    : undefined;
 }

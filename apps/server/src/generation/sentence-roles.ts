@@ -30,6 +30,7 @@ export const SENTENCE_RULES = {
   pause: { type: 'suggestion' },
   notice: { type: 'suggestion' },
   repeatActivity: { type: 'suggestion' },
+  invitation: { type: 'suggestion' },
   lowQuestion: { type: 'question' },
   neutralQuestion: { type: 'question' },
   highQuestion: { type: 'question' },

@@ -18,7 +18,7 @@ describe.each(LANGUAGES)('the locale %s', (language) => {
     const results = MESSAGE_KEYS.filter((key) => key.language === language).flatMap((key) =>
       listExampleMessages(key).map((text) => ({
         text,
-        reason: findRejectionReason(key, { text, tokens: [], isTruncated: false }),
+        reason: findRejectionReason(key, { text, tokens: [], isTruncated: false }, 0.5),
       })),
     );
 

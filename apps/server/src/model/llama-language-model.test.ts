@@ -77,5 +77,7 @@ it('generates the same text for a seed after an aborted request', async () => {
 });
 
 it('yields no message from an untrained model', async () => {
-  expect(await generateMessage(model, { topic: 'high_prompt', language: 'en' })).toBeUndefined();
+  expect(
+    await generateMessage(model, { topic: 'high_prompt', language: 'en' }, 0.5),
+  ).toBeUndefined();
 });

@@ -3,7 +3,7 @@ import { findRejectionReason } from './message-validator';
 
 function validateText(language, topic, text, overrides = {}) {
   const completion = { text, tokens: [], isTruncated: false, ...overrides };
-  return findRejectionReason({ language, topic }, completion);
+  return findRejectionReason({ language, topic }, completion, 0.5);
 }
 
 it.each([
@@ -123,13 +123,14 @@ it.each([
   ['advice', "Overall, your mood was {comparison}. It's early, so try it again."],
   ['wrongPerson', 'Overall, my mood was {comparison}. That could be chance.'],
   ['length', 'Overall, your mood was {comparison}. Chance.'],
+  ['repetition', 'Overall, your mood was {comparison}. That could still still be chance.'],
   ['copy', 'Your entries show that your mood was {comparison}. This could still be chance.'],
 ])('returns %s for "%s"', (expectedReason, text) => {
   expect(validateText('en', 'early_pattern', text)).toBe(expectedReason);
 });
 
 it('rejects a completion that the model did not end', () => {
-  const reason = validateText('en', 'high_prompt', 'What made you laugh today?', {
+  const reason = validateText('en', 'high_prompt', 'Take your time. What made you laugh today?', {
     isTruncated: true,
   });
 
@@ -137,11 +138,11 @@ it('rejects a completion that the model did not end', () => {
 });
 
 it.each([
-  ['uncertain', 'an improbable new word', { start: 13, end: 19, probability: 0.1 }],
-  [undefined, 'a probable new word', { start: 13, end: 19, probability: 0.9 }],
+  ['uncertain', 'an improbable new word', { start: 29, end: 35, probability: 0.1 }],
+  [undefined, 'a probable new word', { start: 29, end: 35, probability: 0.9 }],
   [undefined, 'an improbable word in a known phrase', { start: 0, end: 4, probability: 0.1 }],
 ])('returns %s for %s', (expectedReason, _, token) => {
-  const reason = validateText('en', 'high_prompt', 'What made you laugh today?', {
+  const reason = validateText('en', 'high_prompt', 'Take your time. What made you laugh today?', {
     tokens: [token],
   });
 

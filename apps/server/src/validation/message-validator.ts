@@ -2,24 +2,28 @@ import { listExampleMessages } from '../generation/example-messages';
 import { removePlaceholders } from '../generation/placeholders';
 import { type MessageKey, ROLES_BY_TOPIC } from '../generation/topics';
 import { LOCALES } from '../locales';
-import type { Completion } from '../model/language-model';
+import type { Completion, TextSpan } from '../model/language-model';
 import { detectLanguage } from './detect-language';
 import { findSentenceDefect, type Sentence, type SentenceDefect } from './sentence-validator';
 
-/** A token with a lower probability counts as uncertain. */
-const MIN_CONFIDENT_PROBABILITY = 0.2;
-
 export type RejectionReason = 'truncated' | 'malformed' | 'language' | 'copy' | SentenceDefect;
 
-/** Returns why `completion` must not be served for `key`, or undefined if it may be. */
+/**
+ * Returns why `completion` must not be served for `key`, or undefined if it may be. Wherever it
+ * departs from the examples, each token needs a probability of at least `minTokenProbability`.
+ */
 export function findRejectionReason(
   key: MessageKey,
   completion: Completion,
+  minTokenProbability: number,
 ): RejectionReason | undefined {
   if (completion.isTruncated) {
     return 'truncated';
   }
-  const sentences = parseSentences(key, completion);
+  const uncertainSpans = completion.tokens.filter(
+    (token) => token.probability < minTokenProbability,
+  );
+  const sentences = parseSentences(key, completion.text, uncertainSpans);
   if (sentences === undefined) {
     return 'malformed';
   }
@@ -33,7 +37,11 @@ export function findRejectionReason(
 }
 
 /** Returns one sentence per role of the topic, or undefined if the text has another structure. */
-function parseSentences(key: MessageKey, { text, tokens }: Completion): Sentence[] | undefined {
+function parseSentences(
+  key: MessageKey,
+  text: string,
+  uncertainSpans: TextSpan[],
+): Sentence[] | undefined {
   const { characters, examples, sentenceSeparator } = LOCALES[key.language];
   const roles = ROLES_BY_TOPIC[key.topic];
   const contentPattern = `(?:[${characters}]|\\{\\w+\\})+`;
@@ -45,15 +53,14 @@ function parseSentences(key: MessageKey, { text, tokens }: Completion): Sentence
   if (indices === undefined) {
     return undefined;
   }
-  const uncertainTokens = tokens.filter((token) => token.probability < MIN_CONFIDENT_PROBABILITY);
   return roles.map((role, index) => {
     const [start, end] = indices[index + 1] ?? [0, 0];
     return {
       role,
       text: text.slice(start, end),
-      uncertainSpans: uncertainTokens
-        .filter((token) => token.end >= start && token.start < end)
-        .map((token) => ({ start: token.start - start, end: token.end - start })),
+      uncertainSpans: uncertainSpans
+        .filter((span) => span.end >= start && span.start < end)
+        .map((span) => ({ start: span.start - start, end: span.end - start })),
     };
   });
 }

@@ -1,11 +1,14 @@
 import { listPlaceholders, removePlaceholders } from '../generation/placeholders';
 import { SENTENCE_RULES, type SentenceRole, type SentenceRule } from '../generation/sentence-roles';
-import type { ForbiddenTermGroup, Locale } from '../locales/locale';
+import type { Examples, ForbiddenTermGroup, Locale } from '../locales/locale';
 import type { TextSpan } from '../model/language-model';
+import { countWords } from './count-words';
 import { findTerms } from './find-terms';
 
 const MIN_LENGTH_RATIO = 0.5;
 const MAX_LENGTH_RATIO = 1.3;
+// A shorter context lets ungrammatical splices of two examples through.
+const UNCERTAIN_CONTEXT_FACTOR = 2;
 
 const ALWAYS_FORBIDDEN: ForbiddenTermGroup[] = [
   'number',
@@ -32,12 +35,12 @@ const FORBIDDEN_GROUPS: Record<SentenceRule['type'], ForbiddenTermGroup[]> = {
 export interface Sentence {
   role: SentenceRole;
   text: string;
-  /** The tokens that the model sampled with a low probability. */
+  /** The tokens to which the model gave a low probability. */
   uncertainSpans: TextSpan[];
 }
 
 export type SentenceDefect =
-  ForbiddenTermGroup | 'placeholder' | 'missingTerm' | 'length' | 'uncertain';
+  ForbiddenTermGroup | 'placeholder' | 'missingTerm' | 'length' | 'repetition' | 'uncertain';
 
 export function findSentenceDefect(sentence: Sentence, locale: Locale): SentenceDefect | undefined {
   const { type, requiredTerms = [] }: SentenceRule = SENTENCE_RULES[sentence.role];
@@ -56,7 +59,10 @@ export function findSentenceDefect(sentence: Sentence, locale: Locale): Sentence
   if (!hasExpectedLength(sentence, locale)) {
     return 'length';
   }
-  if (!sentence.uncertainSpans.every((span) => occursInExamples(sentence, span, locale))) {
+  if (hasRepeatedWord(sentence, locale)) {
+    return 'repetition';
+  }
+  if (hasUncertainWording(sentence, locale)) {
     return 'uncertain';
   }
   return undefined;
@@ -78,7 +84,8 @@ function hasExpectedPlaceholders(sentence: Sentence, locale: Locale): boolean {
     placeholders.join() === listPlaceholders(example).join() &&
     placeholders.every((placeholder) => {
       const start = sentence.text.indexOf(placeholder);
-      return occursInExamples(sentence, { start, end: start + placeholder.length }, locale);
+      const span = { start, end: start + placeholder.length };
+      return occursInExamples(sentence, span, locale.contextLength, locale.examples);
     })
   );
 }
@@ -91,9 +98,35 @@ function hasExpectedLength({ role, text }: Sentence, { examples }: Locale): bool
   );
 }
 
-/** Returns whether an example of the sentence's role contains `span` with the same context. */
-function occursInExamples({ role, text }: Sentence, span: TextSpan, locale: Locale): boolean {
-  const { contextLength, examples } = locale;
-  const excerpt = text.slice(Math.max(0, span.start - contextLength), span.end + contextLength);
-  return examples[role].some((example) => example.toLowerCase().includes(excerpt.toLowerCase()));
+/** Returns whether a word occurs more than once, and more often than in any example. */
+function hasRepeatedWord({ role, text }: Sentence, { examples }: Locale): boolean {
+  const exampleCounts = examples[role].map(countWords);
+  return [...countWords(text)].some(
+    ([word, count]) => count > Math.max(...exampleCounts.map((counts) => counts.get(word) ?? 1)),
+  );
+}
+
+/** A model that garbles a language gives its own text a low probability where it goes wrong. */
+function hasUncertainWording(sentence: Sentence, { contextLength, examples }: Locale): boolean {
+  return sentence.uncertainSpans.some(
+    (span) => !occursInExamples(sentence, span, UNCERTAIN_CONTEXT_FACTOR * contextLength, examples),
+  );
+}
+
+/** Returns whether an example contains `span`, with `contextLength` characters on each side. */
+function occursInExamples(
+  { role, text }: Sentence,
+  span: TextSpan,
+  contextLength: number,
+  examples: Examples,
+): boolean {
+  const excerpt = lowercaseFirstLetter(text).slice(
+    Math.max(0, span.start - contextLength),
+    span.end + contextLength,
+  );
+  return examples[role].some((example) => lowercaseFirstLetter(example).includes(excerpt));
+}
+
+function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
 }

@@ -106,6 +106,7 @@ export const examples: Examples = {
     'Wiederhole heute etwas, das dir gefallen hat.',
     'Mach heute wieder etwas, das du genossen hast.',
   ],
+  invitation: ['Lass dir Zeit.', 'Ein paar Worte genügen.', 'Denk an deinen Tag zurück.'],
   lowQuestion: [
     'Was war heute am schwersten für dich?',
     'Was würde dich gerade ein wenig trösten?',

@@ -106,6 +106,7 @@ export const examples: Examples = {
     'Try repeating something you liked today.',
     'Pick something you enjoyed and do it again today.',
   ],
+  invitation: ['Take your time.', 'A few words are enough.', 'Think back on your day.'],
   lowQuestion: [
     'What felt hardest about today?',
     'What would bring you a little comfort right now?',

@@ -106,6 +106,7 @@ export const examples: Examples = {
     'Prueba a repetir hoy algo que te gustó.',
     'Elige algo que disfrutaste y vuelve a hacerlo hoy.',
   ],
+  invitation: ['Tómate tu tiempo.', 'Bastan unas palabras.', 'Piensa en tu día.'],
   lowQuestion: [
     '¿Qué fue lo más difícil de hoy?',
     '¿Qué te daría un poco de consuelo ahora?',

@@ -106,6 +106,7 @@ export const examples: Examples = {
     "Essayez de refaire aujourd'hui une activité que vous avez aimée.",
     "Choisissez une activité qui vous a plu et refaites-la aujourd'hui.",
   ],
+  invitation: ['Prenez votre temps.', 'Quelques mots suffisent.', 'Écrivez librement.'],
   lowQuestion: [
     "Qu'est-ce qui a été le plus difficile aujourd'hui ?",
     "Qu'est-ce qui vous apporterait un peu de réconfort ?",

@@ -106,6 +106,7 @@ export const examples: Examples = {
     'Tente repetir hoje algo que você curtiu.',
     'Escolha algo de que você gostou e faça de novo hoje.',
   ],
+  invitation: ['Escreva com calma.', 'Poucas palavras bastam.', 'Pense no seu dia.'],
   lowQuestion: [
     'O que foi mais difícil hoje?',
     'O que traria um pouco de conforto para você agora?',
