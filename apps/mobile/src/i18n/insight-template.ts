@@ -107,7 +107,9 @@ function formatCoaching(stats: CoachingStats, date: LocalDate, locale: Locale): 
 }
 
 function formatDifference(gap: number, { t, formatter }: Locale): string {
+  const magnitude = Math.abs(gap);
   return t(gap > 0 ? 'insightTemplates.higher' : 'insightTemplates.lower', {
-    gap: formatter.formatNumber(Math.abs(gap), 'decimal'),
+    count: magnitude,
+    gap: formatter.formatNumber(magnitude, 'decimal'),
   });
 }

@@ -103,6 +103,16 @@ describe('composeInsightText', () => {
     expect(texts.join()).not.toMatch(/[{}]|insightTemplates/);
   });
 
+  it.each([
+    ['en', 0.8, '0.8 points higher'],
+    ['fr', 1.9, 'plus haute de 1,9 point ('],
+    ['fr', -2, 'plus basse de 2,0 points ('],
+    ['pt', 0.8, '0,8 ponto mais alto'],
+    ['pt', -2.1, '2,1 pontos mais baixo'],
+  ] as const)('in %s selects the plural form for the gap %d', (language, gap, expectedText) => {
+    expect(composeText({ stats: { ...RUN_STATS, gap } }, language)).toContain(expectedText);
+  });
+
   it.each(['$&', '{habit}', '{{difference}}', '$t(app.save)'])(
     'inserts the name %s verbatim',
     (name) => {

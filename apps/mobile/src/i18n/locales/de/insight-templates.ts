@@ -11,8 +11,10 @@ export const insightTemplates: Translation['insightTemplates'] = {
     sleep: 'mit mindestens {{hours}} Stunden Schlaf',
     steps: 'mit mindestens {{steps}} Schritten',
   },
-  higher: '{{gap}} Punkte höher',
-  lower: '{{gap}} Punkte niedriger',
+  higher_one: '{{gap}} Punkte höher',
+  higher_other: '{{gap}} Punkte höher',
+  lower_one: '{{gap}} Punkte niedriger',
+  lower_other: '{{gap}} Punkte niedriger',
   evidence: {
     early: 'Das kann noch Zufall sein. Wir behalten es im Blick.',
     likely: 'Das ist wahrscheinlich mehr als Zufall.',

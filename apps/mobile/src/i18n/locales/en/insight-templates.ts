@@ -9,8 +9,11 @@ export const insightTemplates = {
     sleep: 'with at least {{hours}} hours of sleep',
     steps: 'with at least {{steps}} steps',
   },
-  higher: '{{gap}} points higher',
-  lower: '{{gap}} points lower',
+  // `gap` has one decimal, so English uses the plural throughout. French and Portuguese do not.
+  higher_one: '{{gap}} points higher',
+  higher_other: '{{gap}} points higher',
+  lower_one: '{{gap}} points lower',
+  lower_other: '{{gap}} points lower',
   evidence: {
     early: 'That could still be chance, so we’ll keep checking.',
     likely: 'That’s probably more than chance.',

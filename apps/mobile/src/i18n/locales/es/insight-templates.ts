@@ -11,8 +11,10 @@ export const insightTemplates: Translation['insightTemplates'] = {
     sleep: 'con al menos {{hours}} horas de sueño',
     steps: 'con al menos {{steps}} pasos',
   },
-  higher: '{{gap}} puntos más alto',
-  lower: '{{gap}} puntos más bajo',
+  higher_one: '{{gap}} puntos más alto',
+  higher_other: '{{gap}} puntos más alto',
+  lower_one: '{{gap}} puntos más bajo',
+  lower_other: '{{gap}} puntos más bajo',
   evidence: {
     early: 'Aún podría ser casualidad, así que seguiremos observando.',
     likely: 'Probablemente no sea casualidad.',

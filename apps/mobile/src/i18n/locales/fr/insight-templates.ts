@@ -11,8 +11,10 @@ export const insightTemplates: Translation['insightTemplates'] = {
     sleep: 'avec au moins {{hours}} heures de sommeil',
     steps: 'avec au moins {{steps}} pas',
   },
-  higher: 'plus haute de {{gap}}',
-  lower: 'plus basse de {{gap}}',
+  higher_one: 'plus haute de {{gap}} point',
+  higher_other: 'plus haute de {{gap}} points',
+  lower_one: 'plus basse de {{gap}} point',
+  lower_other: 'plus basse de {{gap}} points',
   evidence: {
     early: 'Cela peut encore être un hasard : nous continuons à suivre ce lien.',
     likely: 'Ce n’est probablement pas un hasard.',

@@ -11,8 +11,8 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
     sleep: '睡眠が{{hours}}時間以上だった',
     steps: '{{steps}}歩以上歩いた',
   },
-  higher: '{{gap}}ポイント高め',
-  lower: '{{gap}}ポイント低め',
+  higher_other: '{{gap}}ポイント高め',
+  lower_other: '{{gap}}ポイント低め',
   evidence: {
     early: 'まだ偶然かもしれないので、引き続き見ていきます。',
     likely: '偶然ではなさそうです。',

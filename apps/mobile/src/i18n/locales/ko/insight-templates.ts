@@ -11,8 +11,8 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
     sleep: '{{hours}}시간 이상 자고 일어난',
     steps: '{{steps}}보 이상 걸은',
   },
-  higher: '{{gap}}점 높았어요',
-  lower: '{{gap}}점 낮았어요',
+  higher_other: '{{gap}}점 높았어요',
+  lower_other: '{{gap}}점 낮았어요',
   evidence: {
     early: '아직은 우연일 수 있어서 계속 살펴볼게요.',
     likely: '우연이 아닐 가능성이 높아요.',

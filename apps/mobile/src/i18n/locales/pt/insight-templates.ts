@@ -11,8 +11,10 @@ export const insightTemplates: Translation['insightTemplates'] = {
     sleep: 'com pelo menos {{hours}} horas de sono',
     steps: 'com pelo menos {{steps}} passos',
   },
-  higher: '{{gap}} mais alto',
-  lower: '{{gap}} mais baixo',
+  higher_one: '{{gap}} ponto mais alto',
+  higher_other: '{{gap}} pontos mais alto',
+  lower_one: '{{gap}} ponto mais baixo',
+  lower_other: '{{gap}} pontos mais baixo',
   evidence: {
     early: 'Ainda pode ser coincidência, então vamos continuar acompanhando.',
     likely: 'Provavelmente não é coincidência.',

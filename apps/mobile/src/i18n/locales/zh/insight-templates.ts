@@ -11,8 +11,8 @@ export const insightTemplates: TranslationWithoutSingular['insightTemplates'] = 
     sleep: '睡满 {{hours}} 小时',
     steps: '走满 {{steps}} 步',
   },
-  higher: '高 {{gap}} 分',
-  lower: '低 {{gap}} 分',
+  higher_other: '高 {{gap}} 分',
+  lower_other: '低 {{gap}} 分',
   evidence: {
     early: '这仍可能是巧合，我们会继续观察。',
     likely: '这很可能不只是巧合。',
