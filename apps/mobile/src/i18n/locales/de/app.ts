@@ -10,7 +10,6 @@ export const app: Translation['app'] = {
   save: 'Speichern',
   cancel: 'Abbrechen',
   delete: 'Löschen',
-  edit: 'Bearbeiten',
   done: 'Fertig',
   close: 'Schließen',
   back: 'Zurück',

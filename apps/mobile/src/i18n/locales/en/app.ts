@@ -8,7 +8,6 @@ export const app = {
   save: 'Save',
   cancel: 'Cancel',
   delete: 'Delete',
-  edit: 'Edit',
   done: 'Done',
   close: 'Close',
   back: 'Back',

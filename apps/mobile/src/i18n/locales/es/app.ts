@@ -10,7 +10,6 @@ export const app: Translation['app'] = {
   save: 'Guardar',
   cancel: 'Cancelar',
   delete: 'Eliminar',
-  edit: 'Editar',
   done: 'Listo',
   close: 'Cerrar',
   back: 'Atrás',

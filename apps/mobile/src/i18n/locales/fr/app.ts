@@ -10,7 +10,6 @@ export const app: Translation['app'] = {
   save: 'Enregistrer',
   cancel: 'Annuler',
   delete: 'Supprimer',
-  edit: 'Modifier',
   done: 'Terminé',
   close: 'Fermer',
   back: 'Retour',

@@ -10,7 +10,6 @@ export const app: TranslationWithoutSingular['app'] = {
   save: '保存',
   cancel: 'キャンセル',
   delete: '削除',
-  edit: '編集',
   done: '完了',
   close: '閉じる',
   back: '戻る',

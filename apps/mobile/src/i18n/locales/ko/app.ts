@@ -10,7 +10,6 @@ export const app: TranslationWithoutSingular['app'] = {
   save: '저장',
   cancel: '취소',
   delete: '삭제',
-  edit: '수정',
   done: '완료',
   close: '닫기',
   back: '뒤로',

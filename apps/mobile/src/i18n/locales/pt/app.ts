@@ -10,7 +10,6 @@ export const app: Translation['app'] = {
   save: 'Salvar',
   cancel: 'Cancelar',
   delete: 'Excluir',
-  edit: 'Editar',
   done: 'Concluir',
   close: 'Fechar',
   back: 'Voltar',

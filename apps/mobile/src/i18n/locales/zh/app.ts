@@ -10,7 +10,6 @@ export const app: TranslationWithoutSingular['app'] = {
   save: '保存',
   cancel: '取消',
   delete: '删除',
-  edit: '编辑',
   done: '完成',
   close: '关闭',
   back: '返回',
