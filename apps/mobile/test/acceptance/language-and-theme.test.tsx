@@ -1,3 +1,4 @@
+import { buildHabit } from '@mood-habit-journal/domain/testing';
 import { generateDiary } from '@mood-habit-journal/domain/testing/diary-generator';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet, useColorScheme } from 'react-native';
@@ -6,7 +7,15 @@ import { HeatmapRect } from '../../src/ui/heatmap-rect';
 import { darkTheme } from '../../src/ui/theme-tokens';
 import { calculateContrast } from '../color-contrast';
 import { renderApp, TODAY } from '../render-app';
-import { pressButton, pressControl } from '../user-actions';
+import { pressButton, pressControl, resumeApp } from '../user-actions';
+
+const ENGLISH_WORD_PATTERN = /\b(?!(Pro|Apple|Daylio|Loop|Pixy)\b)[A-Za-z][a-z]+/;
+
+async function switchToJapanese() {
+  await pressButton('Settings');
+  await pressButton(/^Language/);
+  await pressControl('radio', '日本語');
+}
 
 function getStyle(element) {
   return StyleSheet.flatten(element.props.style) ?? {};
@@ -22,9 +31,7 @@ function findBackgroundColor(element) {
 describe('acceptance check 10: after a switch to Japanese', () => {
   beforeEach(async () => {
     await renderApp();
-    await pressButton('Settings');
-    await pressButton(/^Language/);
-    await pressControl('radio', '日本語');
+    await switchToJapanese();
     await pressButton('今日');
   });
 
@@ -39,6 +46,46 @@ describe('acceptance check 10: after a switch to Japanese', () => {
   it('shows the prompt in Japanese', () => {
     expect(screen.getByRole('button', { name: /^日記/ })).toHaveTextContent(/^日記[^a-z]{5,}$/i);
   });
+});
+
+it.each([
+  ['Today', '今日'],
+  ['Habits', '習慣'],
+  ['Insights', '気づき'],
+  ['Settings', '設定'],
+])('leaves no English text on the mounted tab %s', async (englishTabName, japaneseTabName) => {
+  const records = generateDiary({
+    endDate: TODAY,
+    dayCount: 10,
+    habitCount: 0,
+    checkInRate: 1,
+    journalRate: 0,
+    seed: 1,
+  });
+  await renderApp({
+    records: { ...records, habits: [buildHabit({ name: '散歩' })] },
+    isPaid: true,
+  });
+  await pressButton(englishTabName);
+  await switchToJapanese();
+
+  await pressButton(japaneseTabName);
+
+  expect(screen.queryAllByText(ENGLISH_WORD_PATTERN).map((text) => text.props.children)).toEqual(
+    [],
+  );
+});
+
+it('follows a change of the device language on foreground', async () => {
+  const getLocaleTags = jest.fn(() => ['en-US']);
+  const app = await renderApp({
+    configureServices: (services) => (services.getLocaleTags = getLocaleTags),
+  });
+  getLocaleTags.mockReturnValue(['de-DE']);
+
+  await resumeApp(app);
+
+  expect(screen.getByText('Wie geht es dir heute?')).toBeOnTheScreen();
 });
 
 describe.each(['Today', 'Habits', 'Insights', 'Settings'])(
