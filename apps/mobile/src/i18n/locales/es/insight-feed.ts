@@ -15,7 +15,7 @@ export const insightFeed: Translation['insightFeed'] = {
     'No hay datos suficientes de la semana pasada. Registra tu ánimo al menos {{dayCount}} días esta semana y tu hallazgo llegará el lunes.',
   nextWeekly:
     'El hallazgo de la semana pasada está al principio de esta página. El próximo llega el lunes.',
-  preparing: 'Revisando tus últimos días…',
+  preparing: 'Revisando los últimos días…',
   failed: 'La redacción con IA no está disponible ahora.',
   retry: 'Reintentar',
   offline: 'No tienes conexión. Lo intentaremos de nuevo cuando la recuperes.',

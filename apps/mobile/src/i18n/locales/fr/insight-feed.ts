@@ -8,14 +8,14 @@ export const insightFeed: Translation['insightFeed'] = {
   },
   period: '{{start}} – {{end}}',
   locked: {
-    weekly:
-      'Chaque lundi : ce qui a changé dans votre semaine, et les tendances qui se confirment.',
-    coaching: 'Une petite suggestion par jour, d’après vos sept derniers jours.',
+    weekly: 'Chaque lundi : ce qui a changé dans votre semaine, et les liens qui se confirment.',
+    coaching: 'Une petite suggestion par jour, d’après les sept derniers jours.',
   },
   notEnoughData:
     'Pas assez de données pour la semaine dernière. Notez votre humeur au moins {{dayCount}} jours cette semaine, et votre observation arrivera lundi.',
-  nextWeekly: 'Celle de la semaine dernière est en haut de cette page. La prochaine arrive lundi.',
-  preparing: 'Lecture de vos derniers jours…',
+  nextWeekly:
+    'L’observation de la semaine dernière est en haut de cette page. La prochaine arrive lundi.',
+  preparing: 'Analyse des derniers jours…',
   failed: 'La rédaction par IA est indisponible pour l’instant.',
   retry: 'Réessayer',
   offline: 'Vous êtes hors ligne. Nous réessaierons dès le retour de la connexion.',
@@ -25,15 +25,15 @@ export const insightFeed: Translation['insightFeed'] = {
   ai: {
     title: 'Rédaction par IA',
     description:
-      'Pour rédiger observations et questions, notre serveur reçoit des statistiques, des notes d’humeur, les étiquettes prédéfinies et un identifiant aléatoire, mais jamais ce que vous écrivez.',
+      'Pour rédiger observations et questions, notre serveur reçoit des statistiques, des scores d’humeur, les étiquettes prédéfinies et un identifiant aléatoire, mais jamais ce que vous écrivez.',
     sectionTitle: 'Confidentialité',
   },
   support: {
-    title: 'Ces derniers jours ont été durs',
+    title: 'Ces derniers jours ont été difficiles',
     message:
       'Vous pouvez vous appuyer sur quelqu’un. Parler peut aider : à une personne de confiance, ou à une ligne d’écoute gratuite et confidentielle.',
     open: 'Trouver une ligne d’écoute',
     dismiss: 'Masquer',
-    openFailed: 'La page n’a pas pu s’ouvrir. Vous la trouverez sur findahelpline.com.',
+    openFailed: 'Impossible d’ouvrir la page. Vous la trouverez sur findahelpline.com.',
   },
 };

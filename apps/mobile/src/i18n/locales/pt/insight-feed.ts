@@ -13,8 +13,9 @@ export const insightFeed: Translation['insightFeed'] = {
   },
   notEnoughData:
     'Não há dados suficientes da semana passada. Registre seu humor em pelo menos {{dayCount}} dias desta semana e sua descoberta chega na segunda.',
-  nextWeekly: 'A da semana passada está no topo desta página. A próxima chega na segunda.',
-  preparing: 'Analisando seus últimos dias…',
+  nextWeekly:
+    'A descoberta da semana passada está no topo desta página. A próxima chega na segunda.',
+  preparing: 'Analisando os últimos dias…',
   failed: 'O texto da IA não está disponível agora.',
   retry: 'Tentar de novo',
   offline: 'Você está sem conexão. Vamos tentar de novo quando ela voltar.',
@@ -24,15 +25,15 @@ export const insightFeed: Translation['insightFeed'] = {
   ai: {
     title: 'Textos com IA',
     description:
-      'Para redigir descobertas e perguntas, nosso servidor recebe estatísticas, notas de humor, etiquetas padrão e um ID aleatório, mas nunca o que você digita.',
+      'Para redigir descobertas e perguntas, nosso servidor recebe estatísticas, pontuações de humor, etiquetas padrão e um ID aleatório, mas nunca o que você digita.',
     sectionTitle: 'Privacidade',
   },
   support: {
-    title: 'Têm sido dias difíceis',
+    title: 'Os últimos dias têm sido difíceis',
     message:
       'Você não precisa passar por isso sem apoio. Conversar pode ajudar: com alguém de confiança ou com uma linha de apoio gratuita e sigilosa.',
     open: 'Encontrar uma linha de apoio',
-    dismiss: 'Dispensar',
-    openFailed: 'Não foi possível abrir a página. Você a encontra em findahelpline.com.',
+    dismiss: 'Fechar',
+    openFailed: 'Não foi possível abrir a página. Acesse findahelpline.com.',
   },
 };
