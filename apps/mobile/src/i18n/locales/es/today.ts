@@ -8,7 +8,7 @@ export const today: Translation['today'] = {
   previousDay: 'Día anterior',
   nextDay: 'Día siguiente',
   backToToday: 'Volver a hoy',
-  logYesterday: '¿Aún en pie? Registra el día de ayer',
+  logYesterday: 'Registrar el día de ayer',
   questionToday: '¿Cómo estás hoy?',
   questionPast: '¿Cómo te sentiste ese día?',
   saved: 'Guardado',

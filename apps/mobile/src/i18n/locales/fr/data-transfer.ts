@@ -58,7 +58,7 @@ export const dataTransfer: Translation['dataTransfer'] = {
     doneLogCount: 'Habitudes cochées',
   },
   undo: {
-    action: 'Revenir aux données précédentes',
+    action: 'Défaire la restauration',
     availability: 'Possible jusqu’à votre prochaine modification',
     hint: 'Jusqu’à votre prochaine modification, vous pouvez revenir en arrière ici ou dans les réglages.',
     question: 'Revenir sur la restauration ?',
@@ -93,7 +93,7 @@ export const dataTransfer: Translation['dataTransfer'] = {
       'La ligne {{row}} de la table « {{table}} » concerne une habitude absente du fichier.',
   },
   deleteAll: {
-    title: 'Supprimer toutes les données',
+    title: 'Supprimer les données',
     warning: 'Cette action est définitive',
     consequence:
       'Vos humeurs, entrées de journal, habitudes, observations et réglages seront effacés de ce téléphone. Les sauvegardes enregistrées ailleurs sont conservées.',

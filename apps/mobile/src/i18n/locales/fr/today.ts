@@ -8,7 +8,7 @@ export const today: Translation['today'] = {
   previousDay: 'Jour précédent',
   nextDay: 'Jour suivant',
   backToToday: 'Revenir à aujourd’hui',
-  logYesterday: 'Encore debout ? Noter la journée d’hier',
+  logYesterday: 'Noter la journée d’hier',
   questionToday: 'Comment allez-vous aujourd’hui ?',
   questionPast: 'Comment alliez-vous ce jour-là ?',
   saved: 'Enregistré',

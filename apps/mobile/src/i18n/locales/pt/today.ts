@@ -8,7 +8,7 @@ export const today: Translation['today'] = {
   previousDay: 'Dia anterior',
   nextDay: 'Próximo dia',
   backToToday: 'Voltar para hoje',
-  logYesterday: 'Ainda de pé? Registre o dia de ontem',
+  logYesterday: 'Registrar o dia de ontem',
   questionToday: 'Como você está hoje?',
   questionPast: 'Como você estava nesse dia?',
   saved: 'Salvo',
