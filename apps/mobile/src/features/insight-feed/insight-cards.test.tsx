@@ -28,11 +28,11 @@ async function openInsights(options: RenderAppOptions) {
   return app;
 }
 
-function openFailedInsight() {
+function openFailedInsight(retryAfterMs?: number) {
   return openInsights({
     records: SEVEN_DAYS,
     configureServices: ({ insightClient }) => {
-      insightClient.result = { status: 'failed' };
+      insightClient.result = { status: 'failed', retryAfterMs };
     },
   });
 }
@@ -124,6 +124,14 @@ describe('Retry', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('AI text about Run.')).toBeVisible();
+  });
+
+  it('shows a toast during a Retry-After', async () => {
+    await openFailedInsight(60_000);
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/isn’t available right now/);
   });
 
   it('explains that the phone is offline', async () => {

@@ -5,6 +5,7 @@ import {
   recordFailure,
   type RetryState,
 } from '@mood-habit-journal/domain';
+import type { Database } from '../../database/database';
 import {
   type DeviceValue,
   fetchDeviceValue,
@@ -48,6 +49,11 @@ export async function processRequestQueue(getContext: () => SyncContext): Promis
     return isOnline ? retryDelayMs : null;
   }
   return processRequestQueue(getContext);
+}
+
+/** Returns whether the server's last `Retry-After` forbids any request at `now`. */
+export async function isRetryAfterActive(database: Database, now: Date): Promise<boolean> {
+  return getRetryDelayMs(await fetchDeviceValue(database, RETRY_STATE), 'pending', now) > 0;
 }
 
 /** Failed jobs are retried in rotation, so one that always fails does not block the others. */

@@ -10,17 +10,20 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
 import { useShowToast } from '../../ui/toast';
+import { isRetryAfterActive } from './process-request-queue';
 
 export function RetryRow({ insight }: { insight: Insight }): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { networkMonitor } = useServices();
+  const { clock, networkMonitor } = useServices();
   const showToast = useShowToast();
   const retryRequest = useAction(async () => {
-    if (await networkMonitor.isOnline()) {
-      await updateQueuedInsight(database, insight, { status: 'pending' });
-    } else {
+    if (!(await networkMonitor.isOnline())) {
       showToast(t('insightFeed.offline'));
+    } else if (await isRetryAfterActive(database, clock.getNow())) {
+      showToast(t('insightFeed.failed'));
+    } else {
+      await updateQueuedInsight(database, insight, { status: 'pending' });
     }
   });
   return (
