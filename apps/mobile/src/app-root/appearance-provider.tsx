@@ -1,9 +1,8 @@
 import { resolveLanguage, type Settings } from '@mood-habit-journal/domain';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useServices } from '../hooks/app-contexts';
-import { useLifecycleListener } from '../hooks/use-lifecycle-listener';
 import { LanguageProvider } from '../i18n/language-provider';
 import { ThemeContext } from '../ui/theme';
 import { darkTheme, lightTheme } from '../ui/theme-tokens';
@@ -19,10 +18,6 @@ export function AppearanceProvider({ settings, children }: AppearanceProviderPro
   const systemScheme = useColorScheme();
   const isDark = (settings.theme === 'system' ? systemScheme : settings.theme) === 'dark';
   const theme = isDark ? darkTheme : lightTheme;
-  const [deviceLanguage, setDeviceLanguage] = useState(() => resolveLanguage(getLocaleTags()));
-
-  // Android does not restart the app when the device language changes.
-  useLifecycleListener(() => setDeviceLanguage(resolveLanguage(getLocaleTags())));
 
   useEffect(() => {
     systemUi.applyTheme(settings.theme, theme.colors.background);
@@ -35,7 +30,9 @@ export function AppearanceProvider({ settings, children }: AppearanceProviderPro
   return (
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <LanguageProvider language={settings.language ?? deviceLanguage}>{children}</LanguageProvider>
+      <LanguageProvider language={settings.language ?? resolveLanguage(getLocaleTags())}>
+        {children}
+      </LanguageProvider>
     </ThemeContext>
   );
 }
