@@ -19,26 +19,31 @@ export interface DevHost {
 }
 
 /** Adds stand-ins for the services that neither host has. */
-export async function createDevServices({
-  deviceServices,
-  isDemo,
-  openConnection,
-}: DevHost): Promise<Services> {
+export function createDevServices({ deviceServices, isDemo, openConnection }: DevHost): Services {
   const { clock } = deviceServices;
-  const database = await openDatabase(await openConnection(isDemo ? 'demo.db' : 'dev.db'));
-  if (isDemo) {
-    await seedDemoDatabase(database, clock.getNow());
+  const entitlementStore = new FakeEntitlementStore(clock);
+
+  async function openDevDatabase(): Promise<Database> {
+    const database = await openDatabase(await openConnection(isDemo ? 'demo.db' : 'dev.db'));
+    if (isDemo) {
+      await seedDemoDatabase(database, clock.getNow());
+    }
+    const subscription = await fetchCachedSubscription(database);
+    entitlementStore.isEligibleForTrial = subscription === null;
+    entitlementStore.setSubscription(subscription);
+    return database;
   }
+
   const insightUrl = process.env.EXPO_PUBLIC_INSIGHT_URL;
   return {
     ...deviceServices,
     AdBanner: FakeAdBanner,
     adService: new FakeAdService(),
-    entitlementStore: new FakeEntitlementStore(clock, await fetchCachedSubscription(database)),
+    entitlementStore,
     healthSource: createDemoHealthSource(clock.getNow()),
     insightClient: insightUrl ? createHttpInsightClient(insightUrl) : new FakeInsightClient(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
-    openDatabase: async () => database,
+    openDatabase: openDevDatabase,
   };
 }
 

@@ -13,7 +13,7 @@ async function loadHost(): Promise<DevHost> {
 }
 
 const DevApp = lazy(async () => {
-  const services = await createDevServices(await loadHost());
+  const services = createDevServices(await loadHost());
   // In a browser, Skia must be loaded before any module that imports it.
   const { App } = await import('../src/app-root/app');
   return { default: () => <App services={services} /> };

@@ -18,7 +18,10 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  projects: [{ name: 'e2e', testDir: 'e2e' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    { name: 'screenshots', testDir: 'screenshots', fullyParallel: true },
+  ],
   // The first page load waits for Metro to compile the app.
   timeout: 360_000,
   expect: { timeout: 30_000 },

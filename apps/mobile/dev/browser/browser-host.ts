@@ -6,7 +6,6 @@ import { createNativeAppLifecycle } from '../../src/platform/native-app-lifecycl
 import { createNativeLinkOpener } from '../../src/platform/native-link-opener';
 import { createSystemClock } from '../../src/platform/system-clock';
 import { createSystemUiTracker } from '../../src/services/system-ui-tracker';
-import { FakeDeviceAuthenticator } from '../../test/fakes/fake-device-authenticator';
 import { FakeHaptics } from '../../test/fakes/fake-haptics';
 import { FakePrivacyScreen } from '../../test/fakes/fake-privacy-screen';
 import { FakeReminderScheduler } from '../../test/fakes/fake-reminder-scheduler';
@@ -14,18 +13,24 @@ import type { DevHost } from '../dev-services';
 import { createBrowserDocumentService } from './browser-document-service';
 import { openBrowserSqliteConnection } from './browser-sqlite-connection';
 import { BrowserTimePicker } from './browser-time-picker';
+import { simulateFontScale } from './simulate-font-scale';
 import './preview.css';
 
 export async function loadBrowserHost(): Promise<DevHost> {
   await LoadSkiaWeb({ locateFile: (fileName) => `/wasm/${fileName}` });
+  const searchParams = new URLSearchParams(location.search);
+  if (searchParams.has('fontScale')) {
+    simulateFontScale(Number(searchParams.get('fontScale')));
+  }
   return {
-    isDemo:
-      process.env.EXPO_PUBLIC_DEMO === 'true' || new URLSearchParams(location.search).has('demo'),
+    isDemo: process.env.EXPO_PUBLIC_DEMO === 'true' || searchParams.has('demo'),
     openConnection: openBrowserSqliteConnection,
     deviceServices: {
       appLifecycle: createNativeAppLifecycle(),
       clock: createSystemClock(),
-      deviceAuthenticator: new FakeDeviceAuthenticator(),
+      deviceAuthenticator: {
+        authenticate: async ({ message }) => (confirm(message) ? 'success' : 'failure'),
+      },
       dialogs: {
         requestConfirmation: async ({ title, message }) => confirm(`${title}\n\n${message}`),
       },
