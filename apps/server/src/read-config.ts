@@ -26,7 +26,7 @@ const environmentSchema = Joi.object({
   TRUSTED_PROXIES: Joi.array().items(Joi.string().ip()).default([]),
   MODEL_URI: text.default(DEFAULT_MODEL_URI),
   MODEL_THREADS: positiveInteger,
-  MIN_TOKEN_PROBABILITY: Joi.number().min(0).max(1).empty('').default(0.5),
+  MIN_TOKEN_PROBABILITY: Joi.number().min(0).max(1).empty('').default(0.8),
   RATE_LIMIT_PER_INSTALL: positiveInteger.default(30),
   RATE_LIMIT_PER_ADDRESS: positiveInteger.default(600),
   VALKEY_URL: text.uri({ scheme: ['redis', 'rediss'] }),

@@ -8,7 +8,7 @@ it.each([
     'en',
     'on average 0.8 points lower on the 12 days with the habit “Yoga” than on the 15 days without',
   ],
-  ['ko', '‘Yoga’ 습관을 실천한 날(12일)에 그렇지 않은 날(15일)보다 평균 0.8점 낮게'],
+  ['ko', '‘Yoga’ 습관을 실천한 날(총 12일)에 그렇지 않은 날(총 15일)보다 평균 0.8점 낮게'],
   [
     'ja',
     '習慣「Yoga」を実行した日（12日間）のほうが、それ以外の日（15日間）より平均で0.8ポイント低く',
@@ -83,6 +83,18 @@ it.each([
   },
 ])('fills "$text"', ({ kind = 'weekly', stats, message = '{comparison}', text }) => {
   expect(fillMessage(message, { kind, language: 'en', stats })).toBe(text);
+});
+
+it('applies typography to the message but not to the name', () => {
+  const request = {
+    kind: 'coaching',
+    language: 'fr',
+    stats: { action: 'start_habit', habit: "L'eau ?" },
+  };
+
+  expect(fillMessage("Et {habit} aujourd'hui ?", request)).toBe(
+    "Et l’habitude «\u00a0L'eau ?\u00a0» aujourd’hui\u00a0?",
+  );
 });
 
 it.each(['$&', '{gap}', '{habit}', '<b>'])('keeps the name %s as text', (habit) => {

@@ -19,14 +19,16 @@ type PlaceholderValues = Record<string, string>;
 export function fillMessage(message: string, { kind, language, stats }: InsightRequest): string {
   const { phrases } = LOCALES[language];
   const formatter = getQuantityFormatter(language);
+  // The grammar has only the plain apostrophe and space, which models write more reliably.
+  const text = message.replaceAll("'", '’').replaceAll(' ?', '\u00a0?');
   switch (kind) {
     case 'first':
     case 'weekly':
-      return fillPlaceholders(message, formatPatternValues(stats, phrases, formatter));
+      return fillPlaceholders(text, formatPatternValues(stats, phrases, formatter));
     case 'coaching':
-      return fillPlaceholders(message, formatCoachingValues(stats, phrases, formatter));
+      return fillPlaceholders(text, formatCoachingValues(stats, phrases, formatter));
     case 'prompt':
-      return message;
+      return text;
   }
 }
 

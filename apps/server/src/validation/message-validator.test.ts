@@ -117,7 +117,7 @@ it.each([
   ['placeholder', 'You noted your mood in relation to {comparison}. That could be chance.'],
   ['negation', "Overall, your mood was {comparison}. That can't be chance."],
   ['missingTerm', 'Overall, your mood was {comparison}. That is an interesting pattern.'],
-  ['missingTerm', 'Looking back, your food was {comparison}. That could be chance.'],
+  ['missingTerm', 'Looking back, your speed was {comparison}. That could be chance.'],
   ['time', 'This week, your mood was {comparison}. That could be chance.'],
   ['judgment', 'Unfortunately, your mood was {comparison}. That could be chance.'],
   ['advice', "Overall, your mood was {comparison}. It's early, so try it again."],
@@ -127,6 +127,19 @@ it.each([
   ['copy', 'Your entries show that your mood was {comparison}. This could still be chance.'],
 ])('returns %s for "%s"', (expectedReason, text) => {
   expect(validateText('en', 'early_pattern', text)).toBe(expectedReason);
+});
+
+it.each([
+  [
+    'habitAlteration',
+    'en',
+    'start_habit',
+    'You have {habit} planned for today. Try pairing it with a meal.',
+  ],
+  ['malformed', 'en', 'plan_habit', '{habit} on {days}. Try picking a time for it today.'],
+  ['malformed', 'es', 'high_prompt', 'Piensa en tu día. Qué te hizo sonreír hoy?'],
+])('returns %s in %s for %s', (expectedReason, language, topic, text) => {
+  expect(validateText(language, topic, text)).toBe(expectedReason);
 });
 
 it('rejects a completion that the model did not end', () => {

@@ -44,10 +44,8 @@ function parseSentences(
 ): Sentence[] | undefined {
   const { characters, examples, sentenceSeparator } = LOCALES[key.language];
   const roles = ROLES_BY_TOPIC[key.topic];
-  const contentPattern = `(?:[${characters}]|\\{\\w+\\})+`;
-  // A sentence starts with no lowercase letter, and ends with the punctuation of its examples.
   const messagePattern = roles
-    .map((role) => `((?![ ,\\p{Ll}])${contentPattern}[${examples[role][0].slice(-1)}])`)
+    .map((role) => buildSentencePattern(characters, examples[role][0]))
     .join(sentenceSeparator);
   const indices = new RegExp(`^${messagePattern}$`, 'du').exec(text)?.indices;
   if (indices === undefined) {
@@ -63,4 +61,10 @@ function parseSentences(
         .map((span) => ({ start: span.start - start, end: span.end - start })),
     };
   });
+}
+
+/** Matches a sentence with the punctuation of `example`, and no lowercase word or placeholder first. */
+function buildSentencePattern(characters: string, example: string): string {
+  const opening = example.startsWith('¿') ? '¿' : '';
+  return `(${opening}(?=[\\p{Lu}\\p{Lo}])(?:[${characters}]|\\{\\w+\\})+[${example.slice(-1)}])`;
 }

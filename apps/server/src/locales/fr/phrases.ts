@@ -19,7 +19,7 @@ export const phrases: Phrases = {
     'en moyenne {gap} cette semaine-là ({average} sur 5) que les semaines précédentes',
   habitComparison: 'en moyenne {gap} les jours avec {factor}',
   habitChange: '{days} cette semaine-là, contre {daysBefore} la semaine précédente',
-  habitProgress: '{doneCount} fois sur {days} prévus depuis une semaine',
+  habitProgress: '{doneCount} fois sur les {days} prévus de la semaine écoulée',
   stableWeekday: '{weekday} ({average} en moyenne sur {days})',
   bestDay: '{weekday} ({score} sur 5, pour une moyenne de {average})',
   average: '{average} sur 5, pour {days} de suivi',

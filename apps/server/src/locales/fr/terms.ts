@@ -21,7 +21,7 @@ export const terms: Terms = {
     traitement*, guéri*, soign*, santé, docteur*, clini*, psy*, malad*, dose*, pilule*, comprimé*,
     drogue*, suicid*, mourir, mort, insomnie, trauma*, alcool*`,
   habitAlteration: `arrêt*, cess*, abandon*, saut*, évit*, rédui*, suspend*, paus*, au lieu,
-    remplac*, report*, plus, moins, davantage`,
+    remplac*, report*, plus, moins, davantage, repas, déjeuner, dîner, café, coucher`,
   time: `aujourd'hui, demain, hier, cette semaine, semaine dernière, prochain*, première semaine,
     week-end*, mois, année*, matin*, soir*, nuit*, heure*, minute*, lundi*, mardi*, mercredi*,
     jeudi*, vendredi*, samedi*, dimanche*`,

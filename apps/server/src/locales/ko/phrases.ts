@@ -12,8 +12,9 @@ export const phrases: Phrases = {
     steps: '{steps}보 이상 걸은',
   },
   habit: '‘{name}’ 습관',
-  sameDayComparison: '{factor} 날({daysWith})에 그렇지 않은 날({daysWithout})보다 평균 {gap}',
-  nextDayComparison: '{factor} 날의 다음 날({daysWith})에 그 외의 날({daysWithout})보다 평균 {gap}',
+  sameDayComparison: '{factor} 날(총 {daysWith})에 그렇지 않은 날(총 {daysWithout})보다 평균 {gap}',
+  nextDayComparison:
+    '{factor} 날의 다음 날(총 {daysWith})에 그 외의 날(총 {daysWithout})보다 평균 {gap}',
   weekComparison: '그 주에 평균 {average}점으로, 이전 몇 주보다 {gap}',
   habitComparison: '{factor} 날에 평균 {gap}',
   habitChange: '그 전주에는 {daysBefore}, 그 주에는 {days}',
