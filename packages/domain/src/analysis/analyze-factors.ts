@@ -1,7 +1,12 @@
 import { getWeekday, toEpochDay } from '../local-date';
 import type { DailyRecord } from './daily-record';
 import type { Series } from './drift-removal';
-import { compareEvidence, type EvidenceLevel, getEvidenceLevel } from './evidence-level';
+import {
+  canReachEvidence,
+  compareEvidence,
+  type EvidenceLevel,
+  getEvidenceLevel,
+} from './evidence-level';
 import { compareScores, type MoodComparison } from './mood-gap';
 import { buildMoodModel, estimateEffects, type MoodModel, type Observation } from './mood-model';
 
@@ -59,15 +64,15 @@ function listLoggedDays(records: DailyRecord[]): LoggedDay[] {
 }
 
 function listFactorIds(records: DailyRecord[]): string[] {
-  return [...new Set(records.flatMap(({ factors }) => Object.keys(factors)))].sort();
+  return Object.keys(Object.assign({}, ...records.map(({ factors }) => factors))).sort();
 }
 
 function testFactor(model: MoodModel, days: LoggedDay[], factorId: string): FactorTest[] {
   const samples = LAGS.map((lagDays) => sampleFactor(days, factorId, lagDays));
-  const estimates = estimateEffects(
-    model,
-    samples.map(({ series }) => series),
-  );
+  // The regression is most of the cost, and most factors have too small a gap to need it.
+  const needsFit = samples.some(({ comparison }) => comparison && canReachEvidence(comparison));
+  const factorSeries = samples.map(({ series }) => series);
+  const estimates = needsFit ? estimateEffects(model, factorSeries) : [];
   return LAGS.flatMap((lagDays) => {
     const comparison = samples[lagDays]?.comparison;
     const { coefficient, pValue } = estimates[lagDays] ?? { coefficient: 0, pValue: 1 };

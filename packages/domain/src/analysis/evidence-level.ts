@@ -29,6 +29,11 @@ export function getEvidenceLevel(
   return threshold?.level ?? 'early';
 }
 
+/** Returns false if `comparison` is 'early' at any coefficient and p-value. */
+export function canReachEvidence(comparison: MoodComparison): boolean {
+  return getEvidenceLevel(comparison, comparison.moodGap, 0) !== 'early';
+}
+
 /** A sort comparator that puts stronger evidence first. */
 export function compareEvidence(
   a: { evidenceLevel: EvidenceLevel },

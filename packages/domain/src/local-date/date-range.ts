@@ -1,12 +1,11 @@
 import {
   addDays,
+  countDaysBetween,
   createLocalDate,
   DAYS_PER_WEEK,
-  fromEpochDay,
   getDateParts,
   getWeekday,
   type LocalDate,
-  toEpochDay,
 } from './local-date';
 
 /** Both bounds are inclusive. */
@@ -21,9 +20,18 @@ export function isInRange(date: LocalDate, range: DateRange): boolean {
 
 /** Returns every date of `range` in ascending order. */
 export function listDates(range: DateRange): LocalDate[] {
-  const firstEpochDay = toEpochDay(range.start);
-  const length = toEpochDay(range.end) - firstEpochDay + 1;
-  return Array.from({ length }, (_, index) => fromEpochDay(firstEpochDay + index));
+  const dayCount = countDaysBetween(range.start, range.end) + 1;
+  const dates: LocalDate[] = [];
+  for (let date = range.start; dates.length < dayCount; date = getNextDate(date)) {
+    dates.push(date);
+  }
+  return dates;
+}
+
+/** Every month has 28 days, so only a later day needs the slower calendar arithmetic. */
+function getNextDate(date: LocalDate): LocalDate {
+  const nextDay = Number(date.slice(8)) + 1;
+  return nextDay <= 28 ? date.slice(0, 8) + String(nextDay).padStart(2, '0') : addDays(date, 1);
 }
 
 /** Returns the range of `dayCount` days whose last day is `end`. */
