@@ -4,24 +4,20 @@ import type { Observable } from 'rxjs';
 import type { Database } from './database';
 import { habitLogTable } from './models/habit-log-table';
 import { habitTable } from './models/habit-table';
-import { fetchRecord, fetchRecords, observeTables, whereDateInRange } from './read-records';
+import { fetchRecord, fetchRecords, observeTables } from './read-records';
 import { type Change, prepareSave, writeChanges } from './write-records';
 
-export function fetchHabitLogs(database: Database, range: DateRange): Promise<HabitLog[]> {
-  return fetchRecords(database, habitLogTable, whereDateInRange(range));
+/** In no particular order. */
+export function fetchHabitLogs(database: Database, { start, end }: DateRange): Promise<HabitLog[]> {
+  return fetchLogsWhere(database, 'date between ? and ?', [start, end]);
 }
 
 export function fetchLogsOfHabit(
   database: Database,
   habitId: string,
-  range: DateRange,
+  { start, end }: DateRange,
 ): Promise<HabitLog[]> {
-  return fetchRecords(
-    database,
-    habitLogTable,
-    Q.where('habit_id', habitId),
-    whereDateInRange(range),
-  );
+  return fetchLogsWhere(database, 'habit_id = ? and date between ? and ?', [habitId, start, end]);
 }
 
 export function observeHabitLogs(database: Database, range: DateRange): Observable<HabitLog[]> {
@@ -38,6 +34,26 @@ export function saveHabitLog(database: Database, log: HabitLog): Promise<void> {
     const habitChanges = await prepareStartDateUpdate(database, habit, log);
     return [prepareSave(database, habitLogTable, log), ...habitChanges];
   });
+}
+
+/** Groups the logs that differ only in their date: transferring a row costs more than finding it. */
+async function fetchLogsWhere(
+  database: Database,
+  conditionSql: string,
+  parameters: string[],
+): Promise<HabitLog[]> {
+  const sql = `
+    select habit_id, done, skipped, group_concat(date) as dates from ${habitLogTable.name}
+    where ${conditionSql} group by habit_id, done, skipped`;
+  const query = database.get(habitLogTable.name).query(Q.unsafeSqlQuery(sql, parameters));
+  const logs: HabitLog[] = [];
+  for (const row of await query.unsafeFetchRaw()) {
+    const { habitId, done, skipped } = habitLogTable.fromRow(row);
+    for (const date of row.dates.split(',')) {
+      logs.push({ habitId, date, done, skipped });
+    }
+  }
+  return logs;
 }
 
 async function prepareStartDateUpdate(

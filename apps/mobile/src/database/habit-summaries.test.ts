@@ -17,10 +17,10 @@ function createHabitDatabase(dayCount: number, missedDate?: LocalDate) {
 }
 
 describe('observeHabitSummaries', () => {
-  it.each([1, 6, 7, 8, 13, 14, 15, 28, 100])(
+  it.each([1, 6, 7, 8, 34, 35, 36, 399, 400, 401])(
     'counts a streak of %i days after a miss',
     async (streak) => {
-      const { database } = await createHabitDatabase(120, addDays(TODAY, -streak));
+      const { database } = await createHabitDatabase(420, addDays(TODAY, -streak));
 
       const summaries = await firstValueFrom(observeHabitSummaries(database, TODAY));
 
@@ -36,13 +36,13 @@ describe('observeHabitSummaries', () => {
     expect(summaries).toMatchObject([{ streak }]);
   });
 
-  it.each([365, 3650])('reads 28 rows for a 20-day streak in %i days of logs', async (dayCount) => {
-    const { database, connection } = await createHabitDatabase(dayCount, addDays(TODAY, -20));
+  it('reads 13 rows for a ten-year streak', async () => {
+    const { database, connection } = await createHabitDatabase(3650);
     const queryRows = jest.spyOn(connection, 'queryRows');
 
     await firstValueFrom(observeHabitSummaries(database, TODAY));
 
-    // One habit, and 27 logs in ranges of 7, 7 and 14 days.
-    expect(queryRows.mock.results.flatMap((result) => result.value)).toHaveLength(28);
+    // One habit, one group of recent logs, and the counts of four weeks and of ten years.
+    expect(queryRows.mock.results.flatMap((result) => result.value)).toHaveLength(13);
   });
 });

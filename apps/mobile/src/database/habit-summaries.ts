@@ -1,5 +1,4 @@
 import {
-  addDays,
   calculateStreakSegment,
   DAYS_PER_WEEK,
   getTrailingRange,
@@ -10,7 +9,8 @@ import {
 } from '@mood-habit-journal/domain';
 import type { Observable } from 'rxjs';
 import type { Database } from './database';
-import { fetchHabitLogs, fetchLogsOfHabit } from './habit-logs';
+import { fetchHabitLogs } from './habit-logs';
+import { fetchStreakBefore } from './habit-streaks';
 import { fetchHabits } from './habits';
 import { habitLogTable } from './models/habit-log-table';
 import { habitTable } from './models/habit-table';
@@ -23,7 +23,7 @@ export interface HabitSummary {
   recentDays: HabitDay[];
 }
 
-/** The rows read grow with the length of the current streaks, not with the whole history. */
+/** Its cost grows with the length of the current streaks, not with the whole history. */
 export function observeHabitSummaries(
   database: Database,
   today: LocalDate,
@@ -43,19 +43,4 @@ export function observeHabitSummaries(
       }),
     );
   });
-}
-
-/** Reads backward from the day before `date`, in ranges that double, to the first missed day. */
-async function fetchStreakBefore(
-  database: Database,
-  habit: Habit,
-  date: LocalDate,
-  dayCount = DAYS_PER_WEEK,
-): Promise<number> {
-  const range = getTrailingRange(addDays(date, -1), dayCount);
-  const logs = await fetchLogsOfHabit(database, habit.id, range);
-  const { doneDayCount, hasEarlierDays } = calculateStreakSegment(habit, logs, range, date);
-  return hasEarlierDays
-    ? doneDayCount + (await fetchStreakBefore(database, habit, range.start, dayCount * 2))
-    : doneDayCount;
 }

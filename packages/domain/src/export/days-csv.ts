@@ -1,4 +1,4 @@
-import { getHabitDayStatus, type Habit, type HabitLog } from '../habit';
+import { getHabitDayStatus, type Habit, type HabitLog, indexHabitLogs } from '../habit';
 import type { LocalDate } from '../local-date';
 import { mergeWithDefaultTags, type MoodTag } from '../mood';
 import type { UserRecords } from '../user-data';
@@ -16,7 +16,7 @@ export function serializeDaysCsv(
   const moodEntriesByDate = indexByDate(records.moodEntries);
   const journalEntriesByDate = indexByDate(records.journalEntries);
   const healthDaysByDate = indexByDate(records.healthDays);
-  const logsByDate = indexByDateAndHabitId(records.habitLogs);
+  const logsByDate = indexHabitLogs(records.habitLogs);
   const indexes = [moodEntriesByDate, journalEntriesByDate, healthDaysByDate, logsByDate];
   const dates = [...new Set(indexes.flatMap((index) => [...index.keys()]))].sort();
 
@@ -52,13 +52,4 @@ function indexByDate<TRecord extends { date: LocalDate }>(
   records: TRecord[],
 ): Map<LocalDate, TRecord> {
   return new Map(records.map((record) => [record.date, record]));
-}
-
-function indexByDateAndHabitId(logs: HabitLog[]): Map<LocalDate, Map<string, HabitLog>> {
-  const logsByDate = new Map<LocalDate, Map<string, HabitLog>>();
-  for (const log of logs) {
-    const logsByHabitId = logsByDate.get(log.date) ?? new Map<string, HabitLog>();
-    logsByDate.set(log.date, logsByHabitId.set(log.habitId, log));
-  }
-  return logsByDate;
 }

@@ -5,11 +5,14 @@ export const habitLogTable = defineTable({
   name: 'habit_logs',
   columns: [
     { name: 'habit_id', type: 'string' },
-    { name: 'date', type: 'string', isIndexed: true },
+    { name: 'date', type: 'string' },
     { name: 'done', type: 'boolean' },
     { name: 'skipped', type: 'boolean' },
   ],
-  indexSql: 'create index habit_logs_habit_id_date on habit_logs (habit_id, date);',
+  // Both are covering indexes, so a range query does not read the table.
+  indexSql: `
+    create index habit_logs_date on habit_logs (date, habit_id, done, skipped);
+    create index habit_logs_habit_id_date on habit_logs (habit_id, date, done, skipped);`,
   toRow: (log: HabitLog) => ({
     id: `${log.date}/${log.habitId}`,
     habit_id: log.habitId,
