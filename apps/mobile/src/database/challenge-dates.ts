@@ -1,6 +1,9 @@
 import {
+  type Challenge,
   type ChallengeKey,
   type DateRange,
+  getRecentChallengeRange,
+  isCompletionPossible,
   listAllHabitsDoneDates,
   listSleepGoalDates,
   type LocalDate,
@@ -50,15 +53,21 @@ export async function fetchQualifyingDates(
   }
 }
 
-export function observeQualifyingDates(
+/**
+ * Emits the recent qualifying dates of `challenge`, or null if they cannot have completed it.
+ * Its cost does not depend on the age of `challenge`.
+ */
+export function observeCompletionCandidates(
   database: Database,
-  key: ChallengeKey,
-  range: DateRange,
+  challenge: Challenge,
+  today: LocalDate,
   isPaid: boolean,
-): Observable<LocalDate[]> {
-  return observeTables(database, SOURCE_TABLES_BY_CHALLENGE[key], () =>
-    fetchQualifyingDates(database, key, range, isPaid),
-  );
+): Observable<LocalDate[] | null> {
+  const range = getRecentChallengeRange(challenge, today);
+  return observeTables(database, SOURCE_TABLES_BY_CHALLENGE[challenge.key], async () => {
+    const recentDates = await fetchQualifyingDates(database, challenge.key, range, isPaid);
+    return isCompletionPossible(challenge, recentDates, today) ? recentDates : null;
+  });
 }
 
 async function fetchEntryDates(

@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createLocalDate, listDates } from '../local-date';
 import { startChallenge } from './challenge';
-import { applyChallengeProgress } from './challenge-progress';
+import {
+  applyChallengeProgress,
+  getRecentChallengeRange,
+  isCompletionPossible,
+} from './challenge-progress';
 
 const toDate = (day: number) => createLocalDate(2027, 1, day);
 
@@ -69,5 +73,29 @@ describe('a challenge that is not active', () => {
     const result = applyChallengeProgress(challenge, [2, 3].map(toDate), '2027-01-09');
 
     expect(result).toMatchObject({ state, progress });
+  });
+});
+
+describe('getRecentChallengeRange', () => {
+  it.each([
+    ['mood_total', '2027-01-13'],
+    ['mood_streak', '2027-01-07'],
+  ])('starts the range of %s on %s', (key, start) => {
+    const range = getRecentChallengeRange(startChallenge(key, toDate(1)), toDate(20));
+
+    expect(range).toEqual({ start, end: '2027-01-20' });
+  });
+});
+
+describe('isCompletionPossible', () => {
+  it.each([
+    ['mood_total', [], false],
+    ['mood_total', [13], true],
+    ['mood_streak', [8, 9, 10, 11, 12, 13, 15], false],
+    ['mood_streak', [7, 8, 9, 10, 11, 12, 13], true],
+  ])('for %s with the recent days %j is %s', (key, days, expected) => {
+    const challenge = startChallenge(key, toDate(1));
+
+    expect(isCompletionPossible(challenge, days.map(toDate), toDate(20))).toBe(expected);
   });
 });

@@ -1,4 +1,5 @@
-import { addDays, isInRange, type LocalDate } from '../local-date';
+import { addDays, type DateRange, isInRange, type LocalDate } from '../local-date';
+import { getEditableRange } from '../mood';
 import type { Challenge } from './challenge';
 
 /**
@@ -22,6 +23,28 @@ export function applyChallengeProgress(
       ? calculateStreakProgress(dates, targetDays, today)
       : Math.min(dates.length, targetDays);
   return { ...challenge, progress, state: progress === targetDays ? 'completed' : 'active' };
+}
+
+/** Returns the editable days, and for a streak also the earlier days that one of them can join. */
+export function getRecentChallengeRange(
+  { key, targetDays }: Challenge,
+  today: LocalDate,
+): DateRange {
+  const range = getEditableRange(today);
+  return key === 'mood_streak' ? { ...range, start: addDays(range.start, 1 - targetDays) } : range;
+}
+
+/**
+ * Returns false if no editable day can have completed `challenge`. `recentDates` are its qualifying
+ * dates in `getRecentChallengeRange`.
+ */
+export function isCompletionPossible(
+  challenge: Challenge,
+  recentDates: LocalDate[],
+  today: LocalDate,
+): boolean {
+  const { state, progress } = applyChallengeProgress(challenge, recentDates, today);
+  return challenge.key === 'mood_streak' ? state === 'completed' : progress > 0;
 }
 
 /** Returns `targetDays` if any streak reached it, and otherwise the current streak. */

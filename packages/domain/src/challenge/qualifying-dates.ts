@@ -1,4 +1,11 @@
-import { getHabitDayStatus, getReadOnlyHabitIds, type Habit, type HabitLog } from '../habit';
+import {
+  getHabitDayStatus,
+  getReadOnlyHabitIds,
+  type Habit,
+  type HabitDayStatus,
+  type HabitLog,
+  indexHabitLogs,
+} from '../habit';
 import { type HealthDay, SLEEP_MINUTES_THRESHOLD } from '../health';
 import type { LocalDate } from '../local-date';
 
@@ -13,13 +20,14 @@ export function listAllHabitsDoneDates(
 ): LocalDate[] {
   const readOnlyIds = getReadOnlyHabitIds(habits, isPaid);
   const requiredHabits = habits.filter((habit) => !readOnlyIds.has(habit.id));
-  const logsByKey = new Map(logs.map((log) => [`${log.date}/${log.habitId}`, log]));
-  return [...new Set(logs.map((log) => log.date))].filter((date) => {
-    const statuses = requiredHabits.map((habit) =>
-      getHabitDayStatus(habit, date, logsByKey.get(`${date}/${habit.id}`)),
+  const logsByDate = indexHabitLogs(logs);
+  const hasStatus = (date: LocalDate, status: HabitDayStatus): boolean =>
+    requiredHabits.some(
+      (habit) => getHabitDayStatus(habit, date, logsByDate.get(date)?.get(habit.id)) === status,
     );
-    return statuses.includes('done') && !statuses.includes('missed');
-  });
+  return [...logsByDate.keys()]
+    .filter((date) => !hasStatus(date, 'missed') && hasStatus(date, 'done'))
+    .sort();
 }
 
 export function listSleepGoalDates(healthDays: HealthDay[]): LocalDate[] {

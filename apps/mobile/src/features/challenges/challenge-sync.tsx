@@ -1,6 +1,6 @@
-import { type Challenge, getEditableRange } from '@mood-habit-journal/domain';
+import type { Challenge } from '@mood-habit-journal/domain';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { observeQualifyingDates } from '../../database/challenge-dates';
+import { observeCompletionCandidates } from '../../database/challenge-dates';
 import { observeActiveChallenges } from '../../database/challenges';
 import { useIsPaid, useToday } from '../../hooks/app-contexts';
 import { useQuery } from '../../hooks/use-query';
@@ -30,15 +30,13 @@ interface CompletionObserverProps {
   onCompleted: () => void;
 }
 
-/** Observes only the editable days, so that most writes cost the same at any challenge age. */
 function CompletionObserver({ challenge, onCompleted }: CompletionObserverProps): null {
-  const range = getEditableRange(useToday());
-  const recentDates = useQuery(observeQualifyingDates, challenge.key, range, useIsPaid());
+  const candidateDates = useQuery(observeCompletionCandidates, challenge, useToday(), useIsPaid());
   const checkCompletion = useEffectEvent(useCompletionCheck(challenge.key, onCompleted));
   useEffect(() => {
-    if (recentDates?.length) {
+    if (candidateDates) {
       void checkCompletion();
     }
-  }, [recentDates, challenge.startedOn]);
+  }, [candidateDates]);
   return null;
 }
