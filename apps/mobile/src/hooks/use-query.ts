@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal/es6';
 import { useCallback, useEffect, useState } from 'react';
 import type { Observable } from 'rxjs';
 import type { Database } from '../database/database';
@@ -44,7 +45,12 @@ function useQuerySubscription<Args extends unknown[], Value>(
 
   const subscribe = useCallback(() => {
     const subscription = query(database, ...(JSON.parse(argsJson) as Args)).subscribe({
-      next: (value) => setResult({ argsJson, value }),
+      // Each focus subscribes again; keeping an equal result avoids rendering the screen again.
+      next: (value) =>
+        setResult((previous) => {
+          const nextResult = { argsJson, value };
+          return isEqual(previous, nextResult) ? previous : nextResult;
+        }),
       error: (error: unknown) => setResult({ error }),
     });
     return () => subscription.unsubscribe();
