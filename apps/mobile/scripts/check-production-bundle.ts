@@ -1,21 +1,10 @@
 // Fails if an exported production bundle contains a development or test module.
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readProductionBundles } from './production-bundles';
 
-const BUNDLE_DIRECTORY = 'dist/_expo/static/js';
 const FORBIDDEN_MODULE = /\/(dev|test|testing|bench)\/|\.test\./;
 
-function readModulePaths(platform: string): string[] {
-  const directory = path.join(BUNDLE_DIRECTORY, platform);
-  const mapFileName = readdirSync(directory).find((name) => name.endsWith('.hbc.map'));
-  if (!mapFileName) {
-    throw new Error(`${directory} has no source map of Hermes bytecode`);
-  }
-  return JSON.parse(readFileSync(path.join(directory, mapFileName), 'utf8')).sources;
-}
-
-for (const platform of ['ios', 'android']) {
-  const projectPaths = readModulePaths(platform).filter(
+for (const { platform, sourceMap } of readProductionBundles()) {
+  const projectPaths = sourceMap.sources.filter(
     (modulePath) => !modulePath.includes('node_modules'),
   );
   const forbiddenPaths = projectPaths.filter((modulePath) => FORBIDDEN_MODULE.test(modulePath));

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type HabitInput, habitInputSchema } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -31,7 +31,7 @@ export function HabitForm({
 }: HabitFormProps): ReactNode {
   const { t } = useTranslation();
   const { control, formState, handleSubmit, setValue } = useForm<HabitInput>({
-    resolver: valibotResolver(habitInputSchema),
+    resolver: standardSchemaResolver(habitInputSchema),
     defaultValues: initialInput,
     // By default the resolver stops at a name error and skips the weekday check.
     criteriaMode: 'all',

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   createTagInputSchema,
   MAX_TAG_LABEL_LENGTH,
@@ -36,7 +36,7 @@ export function TagForm({ editedTag, otherLabels }: TagFormProps): ReactNode {
   const [key] = useState(() => editedTag?.key ?? idGenerator.generateId());
   const currentLabel = editedTag ? getTagLabel(editedTag, t) : '';
   const { control, handleSubmit, formState } = useForm<TagInput>({
-    resolver: valibotResolver(createTagInputSchema(currentLabel, otherLabels)),
+    resolver: standardSchemaResolver(createTagInputSchema(currentLabel, otherLabels)),
     defaultValues: {
       label: currentLabel,
       kind: editedTag?.kind ?? 'context',
