@@ -2,8 +2,9 @@ import { abandonChallenge, type Challenge, startChallenge } from '@mood-habit-jo
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveChallenge } from '../../database/challenges';
-import { useDatabase, useServices, useToday } from '../../hooks/app-contexts';
+import { useDatabase, useToday } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
+import { useDestructiveAction } from '../../hooks/use-destructive-action';
 import { Button } from '../../ui/button';
 
 const BUTTON_BY_STATE = {
@@ -21,23 +22,21 @@ interface ChallengeButtonProps {
 /** Abandons an active challenge after a confirmation, and starts any other. */
 export function ChallengeButton({ challenge, canStart }: ChallengeButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
   const database = useDatabase();
   const today = useToday();
 
-  const start = useAction(() => saveChallenge(database, startChallenge(challenge.key, today)));
-  const abandon = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
+  const startAttempt = useAction(() =>
+    saveChallenge(database, startChallenge(challenge.key, today)),
+  );
+  const abandonAttempt = useDestructiveAction(
+    {
       title: t('challenges.abandonTitle'),
       message: t('challenges.abandonMessage'),
       confirmLabel: t('challenges.abandon'),
       cancelLabel: t('challenges.keepGoing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveChallenge(database, abandonChallenge(challenge));
-    }
-  });
+    },
+    () => saveChallenge(database, abandonChallenge(challenge)),
+  );
 
   const isActive = challenge.state === 'active';
   const { labelKey, variant } = BUTTON_BY_STATE[challenge.state];
@@ -48,7 +47,7 @@ export function ChallengeButton({ challenge, canStart }: ChallengeButtonProps): 
       accessibleName={t('challenges.actionLabel', { action: t(labelKey), name })}
       variant={variant}
       disabled={!isActive && !canStart}
-      onPress={isActive ? abandon.run : start.run}
+      onPress={isActive ? abandonAttempt.run : startAttempt.run}
     />
   );
 }

@@ -9,9 +9,8 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { saveHabitLog } from '../../database/habit-logs';
-import { useDatabase, useServices, useToday } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { useToday } from '../../hooks/app-contexts';
+import { useToggleHabit } from '../../hooks/use-toggle-habit';
 import { useFormatter } from '../../i18n/language-provider';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -43,17 +42,12 @@ export function CalendarDay({
 }: CalendarDayProps): ReactNode {
   const { t } = useTranslation();
   const { colors, habitColors } = useTheme();
-  const { haptics } = useServices();
-  const database = useDatabase();
   const today = useToday();
   const dateLabel = useFormatter().formatDate(date, 'weekdayAndDate');
   const isDone = status === 'done';
   const isEditable =
     isWritable && isInRange(date, getEditableRange(today)) && isHabitDue(habit, date);
-  const toggle = useAction(async () => {
-    await saveHabitLog(database, { habitId: habit.id, date, done: !isDone, skipped: false });
-    haptics.playSelection();
-  });
+  const toggleHabit = useToggleHabit(habit.id, date, isDone);
 
   const mark = (
     <View
@@ -78,7 +72,7 @@ export function CalendarDay({
       role="checkbox"
       aria-label={dateLabel}
       aria-checked={isDone}
-      onPress={toggle.run}
+      onPress={toggleHabit.run}
       style={styles.cell}
     >
       {mark}

@@ -5,8 +5,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteHabit } from '../../database/habits';
-import { useDatabase, useServices } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { useDatabase } from '../../hooks/app-contexts';
+import { useDestructiveAction } from '../../hooks/use-destructive-action';
 import { useAppNavigation } from '../../navigation/routes';
 import { ButtonRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -16,25 +16,18 @@ export function HabitActions({ habit }: { habit: Habit }): ReactNode {
   const { id, name, icon, color, frequency, weekdays, archived } = habit;
   const { t } = useTranslation();
   const database = useDatabase();
-  const { dialogs } = useServices();
   const navigation = useAppNavigation();
   // Unlike `goBack`, `popTo` does nothing more when a double tap calls it twice.
   const returnToList = (): void => navigation.popTo('Tabs');
   const saveInput = useSaveHabit(id, returnToList);
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('habits.detail.deleteTitle', { name }),
-      message: t('habits.detail.deleteMessage'),
-      confirmLabel: t('app.delete'),
-      cancelLabel: t('app.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const deletion = useDestructiveAction(
+    { title: t('habits.detail.deleteTitle', { name }), message: t('habits.detail.deleteMessage') },
+    async () => {
       await deleteHabit(database, id);
       returnToList();
-    }
-  });
+    },
+  );
 
   return (
     <Section>

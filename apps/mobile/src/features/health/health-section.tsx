@@ -7,6 +7,7 @@ import { observeHealthStatus, saveHealthConnection } from '../../database/health
 import { deleteHealthDays } from '../../database/health-days';
 import { useDatabase, useServices, useSettings } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
+import { useDestructiveAction } from '../../hooks/use-destructive-action';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { ButtonRow, SwitchRow } from '../../ui/list-row';
 import { NoticeRow } from '../../ui/notice-row';
@@ -16,7 +17,7 @@ import { readHealthDays } from './sync-health-days';
 export function HealthSection(): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { clock, dialogs, healthSource } = useServices();
+  const { clock, healthSource } = useServices();
   const { healthEnabled } = useSettings();
   const status = useFocusedQuery(observeHealthStatus);
 
@@ -36,18 +37,15 @@ export function HealthSection(): ReactNode {
     await saveRequestResult.run(recentDays.length > 0);
   }, t('health.readFailed'));
 
-  const offerRemoval = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
+  const offerRemoval = useDestructiveAction(
+    {
       title: t('health.removeTitle'),
       message: t('health.removeMessage'),
       confirmLabel: t('health.remove'),
       cancelLabel: t('health.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteHealthDays(database);
-    }
-  });
+    },
+    () => deleteHealthDays(database),
+  );
 
   const disconnectHealth = useAction(async () => {
     await saveHealthConnection(database, { healthEnabled: false });

@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { deleteJournalEntry } from '../../database/journal-entries';
-import { useDatabase, useServices } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { useDatabase } from '../../hooks/app-contexts';
+import { useDestructiveAction } from '../../hooks/use-destructive-action';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
@@ -26,7 +26,6 @@ interface JournalEditorProps {
 
 export function JournalEditor({ date, initialPrompt, initialBody }: JournalEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
   const database = useDatabase();
   const navigation = useAppNavigation();
   const bottomPadding = useBottomPadding();
@@ -37,22 +36,16 @@ export function JournalEditor({ date, initialPrompt, initialBody }: JournalEdito
     autosaver.flushText(),
   );
 
-  const deleteEntry = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('journal.deleteTitle'),
-      message: t('journal.deleteMessage'),
-      confirmLabel: t('app.delete'),
-      cancelLabel: t('app.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const deleteEntry = useDestructiveAction(
+    { title: t('journal.deleteTitle'), message: t('journal.deleteMessage') },
+    async () => {
       // Flushing first stops a scheduled save from recreating the entry.
       await autosaver.flushText();
       await deleteJournalEntry(database, date);
       autosaver.discardText();
       closeScreen();
-    }
-  });
+    },
+  );
 
   return (
     <KeyboardSafeView>

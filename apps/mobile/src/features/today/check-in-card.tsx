@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteMoodEntry, observeMoodEntry } from '../../database/mood-entries';
 import { observeMoodTagsByUsage } from '../../database/mood-tags';
-import { useDatabase, useServices, useToday } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { useDatabase, useToday } from '../../hooks/app-contexts';
+import { useDestructiveAction } from '../../hooks/use-destructive-action';
 import { useQuery } from '../../hooks/use-query';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -21,7 +21,6 @@ export function CheckInCard({
   saveDraft,
 }: CheckInDraftState & { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
   const database = useDatabase();
   const today = useToday();
   const entry = useQuery(observeMoodEntry, date);
@@ -34,19 +33,13 @@ export function CheckInCard({
     }
   }
 
-  const removeCheckIn = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('today.removeTitle'),
-      message: t('today.removeMessage'),
-      confirmLabel: t('app.delete'),
-      cancelLabel: t('app.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const removeCheckIn = useDestructiveAction(
+    { title: t('today.removeTitle'), message: t('today.removeMessage') },
+    async () => {
       await deleteMoodEntry(database, date);
       setDraft(null);
-    }
-  });
+    },
+  );
 
   if (entry === undefined || allTags === undefined) {
     return <LoadingState />;

@@ -2,9 +2,7 @@ import type { Habit, LocalDate } from '@mood-habit-journal/domain';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { saveHabitLog } from '../../database/habit-logs';
-import { useDatabase, useServices } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
+import { useToggleHabit } from '../../hooks/use-toggle-habit';
 import { useAppNavigation } from '../../navigation/routes';
 import { HabitBadge } from '../../ui/habit-badge';
 import { Icon } from '../../ui/icon';
@@ -28,15 +26,10 @@ export const HabitCheckbox = memo(function HabitCheckbox({
   isDone,
   isWritable,
 }: HabitCheckboxProps): ReactNode {
-  const { haptics } = useServices();
   const { colors, habitColors } = useTheme();
-  const database = useDatabase();
   const navigation = useAppNavigation();
 
-  const toggleHabit = useAction(async () => {
-    haptics.playSelection();
-    await saveHabitLog(database, { habitId: habit.id, date, done: !isDone, skipped: false });
-  });
+  const toggleHabit = useToggleHabit(habit.id, date, isDone);
   const openPaywall = (): void => navigation.navigate('Paywall', { feature: 'habits' });
 
   return (
