@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from './card';
-import { Column } from './layout';
-import { Text } from './text';
+import { HeadingBlock } from './heading-block';
 
 interface ChartCardProps {
   title: string;
@@ -13,14 +12,7 @@ interface ChartCardProps {
 export function ChartCard({ title, summary, children }: ChartCardProps): ReactNode {
   return (
     <Card>
-      <Column gap="xs">
-        <Text role="heading" variant="headline">
-          {title}
-        </Text>
-        <Text variant="callout" color="textSecondary">
-          {summary}
-        </Text>
-      </Column>
+      <HeadingBlock variant="headline" title={title} description={summary} />
       {children}
     </Card>
   );

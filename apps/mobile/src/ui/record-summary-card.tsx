@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../i18n/language-provider';
 import { Card } from './card';
-import { Column, Row } from './layout';
+import { CountRow } from './count-row';
+import { Column } from './layout';
 import { Text } from './text';
 
 const COUNT_KEYS = ['moodEntryCount', 'journalEntryCount', 'habitCount', 'doneLogCount'] as const;
@@ -35,14 +36,7 @@ export function RecordSummaryCard({ title, fileName, summary }: RecordSummaryCar
       </Column>
       <Column gap="sm">
         {COUNT_KEYS.map((key) => (
-          <Row key={key} accessible>
-            <Column fill>
-              <Text variant="callout" color="textSecondary">
-                {t(`dataTransfer.summary.${key}`)}
-              </Text>
-            </Column>
-            <Text variant="headline">{formatter.formatNumber(summary[key])}</Text>
-          </Row>
+          <CountRow key={key} label={t(`dataTransfer.summary.${key}`)} count={summary[key]} />
         ))}
       </Column>
       {fileName !== undefined && (

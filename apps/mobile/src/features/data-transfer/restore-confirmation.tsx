@@ -5,9 +5,8 @@ import { restoreUserData } from '../../database/user-data';
 import { useDatabase, useServices, useSettings } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
+import { HeadingBlock } from '../../ui/heading-block';
 import { ScrollScreen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { RecordSummaryCard } from '../../ui/record-summary-card';
 import { WriteProgress } from '../../ui/write-progress';
@@ -50,14 +49,10 @@ export function RestoreConfirmation({
   );
   return (
     <ScrollScreen footer={footer}>
-      <Column gap="sm">
-        <Text role="heading" variant="title">
-          {t(`dataTransfer.restore.${mode}.question`)}
-        </Text>
-        <Text variant="callout" color="textSecondary">
-          {t(`dataTransfer.restore.${mode}.consequence`)}
-        </Text>
-      </Column>
+      <HeadingBlock
+        title={t(`dataTransfer.restore.${mode}.question`)}
+        description={t(`dataTransfer.restore.${mode}.consequence`)}
+      />
       <RecordSummaryCard
         title={t('dataTransfer.summary.inFile')}
         fileName={fileName}

@@ -5,10 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
 import type { PickedDocument } from '../../services/document-service';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
-import { ScrollScreen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { ChooseFileButton } from './choose-file-button';
+import { FileRejection } from '../../ui/file-rejection';
 
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
@@ -27,27 +24,20 @@ export function ImportRejection({ document, error }: ImportRejectionProps): Reac
           value: error.value.slice(0, MAX_QUOTED_VALUE_LENGTH),
         })
       : t('dataTransfer.failure.unreadable');
-  const footer = (
-    <>
-      {canRestore && (
-        <Button
-          label={t('importData.restoreInstead')}
-          onPress={() => navigation.replace('Restore', { document })}
-        />
-      )}
-      <ChooseFileButton
-        variant={canRestore ? 'plain' : 'primary'}
-        label={t('dataTransfer.restore.chooseAnother')}
-      />
-    </>
+  const restoreButton = canRestore && (
+    <Button
+      label={t('importData.restoreInstead')}
+      onPress={() => navigation.replace('Restore', { document })}
+    />
   );
+
   return (
-    <ScrollScreen footer={footer}>
-      <EmptyState icon={FileX} title={t('importData.rejectedTitle')} message={message}>
-        <Text variant="callout" align="center">
-          {t('dataTransfer.restore.nothingChanged')}
-        </Text>
-      </EmptyState>
-    </ScrollScreen>
+    <FileRejection
+      icon={FileX}
+      title={t('importData.rejectedTitle')}
+      message={message}
+      redirectButton={restoreButton}
+      onPickAnother={(nextDocument) => navigation.replace('Import', { document: nextDocument })}
+    />
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '../../hooks/use-action';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { HeadingBlock } from '../../ui/heading-block';
 import { MoodPicker } from '../../ui/mood-picker';
 import { ListScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
-import { StepHeading } from './step-heading';
 
 interface MoodMappingStepProps {
   moodNames: string[];
@@ -45,7 +45,7 @@ export function MoodMappingStep({
       data={moodNames}
       keyExtractor={(name) => name}
       ListHeaderComponent={
-        <StepHeading
+        <HeadingBlock
           title={t('importData.moods.title')}
           description={t('importData.moods.description')}
         />

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsPaid } from '../../hooks/app-contexts';
 import { Card } from '../../ui/card';
+import { HeadingBlock } from '../../ui/heading-block';
 import { Column } from '../../ui/layout';
 import { ButtonRow } from '../../ui/list-row';
 import { RecordSummaryCard } from '../../ui/record-summary-card';
@@ -19,7 +20,6 @@ import { Text } from '../../ui/text';
 import { ActivityCard } from './activity-card';
 import { OmissionsCard } from './omissions-card';
 import { APP_NAMES_BY_FORMAT } from './source-apps';
-import { StepHeading } from './step-heading';
 import { WeekdayQuestions } from './weekday-questions';
 
 /** In screen heights. Each choice renders the mounted rows again, so it is below the default of 21. */
@@ -59,7 +59,7 @@ export function PreviewStep({
 
   const header = (
     <Column gap="lg">
-      <StepHeading
+      <HeadingBlock
         title={t('importData.preview.title', { appName: APP_NAMES_BY_FORMAT[format] })}
         description={t('importData.preview.description')}
       />
@@ -79,7 +79,7 @@ export function PreviewStep({
       )}
       <WeekdayQuestions questions={preview.weekdayQuestions} onChange={setWeekdays} />
       {preview.activities.length > 0 && (
-        <StepHeading
+        <HeadingBlock
           variant="headline"
           title={t('importData.activities.title', { count: preview.activities.length })}
           description={t('importData.activities.description')}

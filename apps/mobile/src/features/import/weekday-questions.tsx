@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/card';
 import { ErrorText } from '../../ui/error-text';
+import { HeadingBlock } from '../../ui/heading-block';
 import { Column } from '../../ui/layout';
 import { WeekdayPicker } from '../../ui/weekday-picker';
-import { StepHeading } from './step-heading';
 
 interface WeekdayQuestionsProps {
   questions: WeekdayQuestion[];
@@ -19,14 +19,14 @@ export function WeekdayQuestions({ questions, onChange }: WeekdayQuestionsProps)
   }
   return (
     <Column gap="sm">
-      <StepHeading
+      <HeadingBlock
         variant="headline"
         title={t('importData.weekdays.title')}
         description={t('importData.weekdays.description')}
       />
       {questions.map(({ habit, weekdays }) => (
         <Card key={habit.id}>
-          <StepHeading
+          <HeadingBlock
             variant="headline"
             title={habit.name}
             description={t('importData.weekdays.frequency', {

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { Column } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Column } from './layout';
+import { Text } from './text';
 
-interface StepHeadingProps {
+interface HeadingBlockProps {
   title: string;
   description: string;
   variant?: 'title' | 'headline';
 }
 
-export function StepHeading({
+export function HeadingBlock({
   title,
   description,
   variant = 'title',
-}: StepHeadingProps): ReactNode {
+}: HeadingBlockProps): ReactNode {
   return (
     <Column gap={variant === 'title' ? 'sm' : 'xs'}>
       <Text role="heading" variant={variant}>
