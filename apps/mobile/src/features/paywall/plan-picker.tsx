@@ -3,8 +3,9 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatter } from '../../i18n/language-provider';
+import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -21,6 +22,7 @@ interface PlanPickerProps {
 export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const formatter = useFormatter();
   return (
     <Column role="radiogroup" aria-label={t('paywall.planLabel')} gap="sm">
       {plans.map((plan) => {
@@ -48,25 +50,18 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
                   {t(`paywall.plans.${plan.period}.price`, { price: plan.displayPrice })}
                 </Text>
               </Column>
-              {savingPercent !== null && <SavingBadge percent={savingPercent} />}
+              {savingPercent !== null && (
+                <Badge
+                  label={t('paywall.saving', {
+                    percent: formatter.formatNumber(savingPercent / 100, 'percent'),
+                  })}
+                />
+              )}
             </Row>
           </Touchable>
         );
       })}
     </Column>
-  );
-}
-
-function SavingBadge({ percent }: { percent: number }): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const formatter = useFormatter();
-  return (
-    <View style={[styles.badge, { backgroundColor: colors.accentMuted }]}>
-      <Text variant="caption" color="accent" style={styles.badgeLabel}>
-        {t('paywall.saving', { percent: formatter.formatNumber(percent / 100, 'percent') })}
-      </Text>
-    </View>
   );
 }
 
@@ -82,6 +77,4 @@ const styles = StyleSheet.create({
   },
   labels: { flexWrap: 'wrap', justifyContent: 'space-between' },
   text: { flexShrink: 1 },
-  badge: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.full },
-  badgeLabel: { fontWeight: '600' },
 });

@@ -4,7 +4,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { fetchEntitlement } from '../../database/entitlement';
 import { useDatabase, useIsPaid, useServices } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
@@ -12,13 +11,11 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Icon } from '../../ui/icon';
 import { ButtonRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { useTheme } from '../../ui/theme';
 import { SubscriptionStatusRow } from './subscription-status-row';
 import { useRestorePurchases } from './use-restore-purchases';
 
 export function SubscriptionSection(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { entitlementStore } = useServices();
   const database = useDatabase();
   const navigation = useAppNavigation();
@@ -42,8 +39,8 @@ export function SubscriptionSection(): ReactNode {
       <ButtonRow
         icon={RefreshCw}
         title={t('paywall.restore.label')}
-        disabled={restore.isPending}
-        trailing={restore.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
+        trailing={null}
+        isPending={restore.isPending}
         onPress={restore.run}
       />
       {/* Also shown on the free tier: a suspended subscription is resumed on the store's page. */}
