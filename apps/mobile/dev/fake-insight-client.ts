@@ -1,7 +1,6 @@
 import { fromEpochDay, type InsightRequest, type Language } from '@mood-habit-journal/domain';
-import { createI18n } from '../src/i18n/create-i18n';
-import { Formatter } from '../src/i18n/formatter';
 import { formatInsightTemplate, joinSentences } from '../src/i18n/insight-template';
+import { createLocale } from '../src/i18n/locale';
 import type { InsightClient, InsightResult } from '../src/services/insight-client';
 
 const CANNED_TEXTS: Record<Language, { opening: string; prompt: string }> = {
@@ -43,7 +42,7 @@ function formatCannedText({ kind, language, stats }: InsightRequest, requestCoun
   if (kind === 'prompt') {
     return prompt.replace('{score}', String(stats.score));
   }
-  const locale = { language, t: createI18n(language).t, formatter: new Formatter(language) };
+  const locale = createLocale(language);
   const text = formatInsightTemplate(stats, fromEpochDay(requestCount), locale);
   return kind === 'coaching' ? text : joinSentences([opening, text], locale);
 }

@@ -7,18 +7,11 @@ import {
   SLEEP_MINUTES_THRESHOLD,
   STEP_COUNT_THRESHOLD,
 } from '@mood-habit-journal/domain';
-import type { TFunction } from 'i18next';
-import type { Formatter } from './formatter';
+import type { Locale } from './locale';
 import { selectDailyText } from './select-daily-text';
 
 const MINUTES_PER_HOUR = 60;
 const LANGUAGES_WITHOUT_SPACES: Language[] = ['ja', 'zh'];
-
-export interface Locale {
-  language: Language;
-  t: TFunction;
-  formatter: Formatter;
-}
 
 /** Returns the local equivalent of the server's text for `stats`. `date` selects a coaching variant. */
 export function formatInsightTemplate(

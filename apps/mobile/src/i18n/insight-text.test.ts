@@ -5,9 +5,8 @@ import {
   LANGUAGES,
   type Statement,
 } from '@mood-habit-journal/domain';
-import { createI18n } from './create-i18n';
-import { Formatter } from './formatter';
 import { composeInsightText, getInsightText } from './insight-text';
+import { createLocale } from './locale';
 
 const RUN_STATS = { habit: '{habit}', gap: 2.1, days_done: 4, days_not: 5 };
 const RUN_STATEMENT = { topic: 'run', name: 'Run', stats: RUN_STATS };
@@ -64,10 +63,6 @@ const TEMPLATE_CASES: [Statement['stats'], string][] = [
   ],
   [{ action: 'reflect' }, 'Pause once today, take three slow breaths, and notice how you feel.'],
 ];
-
-function createLocale(language: Language) {
-  return { language, t: createI18n(language).t, formatter: new Formatter(language) };
-}
 
 /** `periodEnd` is epoch day 0, which selects the first tip of each list. */
 function buildInsight(content: Partial<InsightContent>): Insight {

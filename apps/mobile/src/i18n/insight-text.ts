@@ -5,7 +5,8 @@ import {
   parseInsightContent,
   type Statement,
 } from '@mood-habit-journal/domain';
-import { formatInsightTemplate, joinSentences, type Locale } from './insight-template';
+import { formatInsightTemplate, joinSentences } from './insight-template';
+import type { Locale } from './locale';
 
 /** Returns the stored text if it is in the language of `locale`, and the template otherwise. */
 export function getInsightText(insight: Insight, locale: Locale): string {

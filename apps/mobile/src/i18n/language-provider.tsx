@@ -2,13 +2,12 @@ import type { Language } from '@mood-habit-journal/domain';
 import { type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { createRequiredContext } from '../hooks/create-required-context';
-import { createI18n } from './create-i18n';
-import { Formatter } from './formatter';
+import type { Formatter } from './formatter';
+import { createLocale, type Locale } from './locale';
 
-const [LocaleContext, useLocale] = createRequiredContext<{
-  language: Language;
-  formatter: Formatter;
-}>('LocaleContext');
+const [LocaleContext, useLocale] = createRequiredContext<Locale>('LocaleContext');
+
+export { useLocale };
 
 export function useLanguage(): Language {
   return useLocale().language;
@@ -25,11 +24,10 @@ export function LanguageProvider({
   language: Language;
   children: ReactNode;
 }): ReactNode {
-  // One instance per language makes `t`, `language` and `formatter` change in the same render.
-  const i18n = useMemo(() => createI18n(language), [language]);
-  const locale = useMemo(() => ({ language, formatter: new Formatter(language) }), [language]);
+  // A new i18n instance per language makes `t` and `formatter` change in the same render.
+  const locale = useMemo(() => createLocale(language), [language]);
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={locale.i18n}>
       <LocaleContext value={locale}>{children}</LocaleContext>
     </I18nextProvider>
   );

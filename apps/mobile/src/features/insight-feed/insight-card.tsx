@@ -8,14 +8,14 @@ import {
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useIsPaid, useSettings, useToday } from '../../hooks/app-contexts';
-import type { Locale } from '../../i18n/insight-template';
 import { getInsightText } from '../../i18n/insight-text';
+import { useLocale } from '../../i18n/language-provider';
+import type { Locale } from '../../i18n/locale';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { InsightCardHeader } from './insight-card-header';
 import { RetryRow } from './retry-row';
-import { useLocale } from './use-locale';
 
 interface InsightCardProps {
   insight: Insight;

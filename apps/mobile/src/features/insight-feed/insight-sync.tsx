@@ -14,10 +14,10 @@ import {
 import { observeInsightTriggers } from '../../database/insight-triggers';
 import { useDatabase, useIsPaid, useServices, useToday } from '../../hooks/app-contexts';
 import { useLifecycleListener } from '../../hooks/use-lifecycle-listener';
+import { useLocale } from '../../i18n/language-provider';
 import { generateFirstInsight, generatePaidInsights } from './generate-insights';
 import { processRequestQueue } from './process-request-queue';
 import type { SyncContext } from './sync-context';
-import { useLocale } from './use-locale';
 
 /** Lets the first screen render before the day's analysis starts. */
 const PAID_INSIGHTS_DELAY_MS = 500;

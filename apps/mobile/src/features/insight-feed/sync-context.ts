@@ -1,5 +1,5 @@
 import type { Database } from '../../database/database';
-import type { Locale } from '../../i18n/insight-template';
+import type { Locale } from '../../i18n/locale';
 import type { Services } from '../../services/services';
 
 /** What the background tasks read from the React tree. */

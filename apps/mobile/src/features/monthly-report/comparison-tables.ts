@@ -1,7 +1,7 @@
 import type { MonthlyAverage, MonthlyReport, ReportHabitRate } from '@mood-habit-journal/domain';
-import type { Locale } from '../../i18n/insight-template';
+import type { Locale } from '../../i18n/locale';
 import { lightTheme } from '../../ui/theme-tokens';
-import { type Html, html } from './html';
+import { html, type Html } from './html';
 import { renderBar } from './report-charts';
 import { MISSING_VALUE } from './report-styles';
 

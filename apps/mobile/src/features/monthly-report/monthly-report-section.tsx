@@ -5,11 +5,10 @@ import {
 } from '@mood-habit-journal/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fetchMonthlyReportInput } from '../../database/monthly-report-input';
 import { useDatabase, useIsPaid, useServices, useToday } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
-import { useFormatter, useLanguage } from '../../i18n/language-provider';
+import { useLocale } from '../../i18n/language-provider';
 import { useAppNavigation } from '../../navigation/routes';
 import { ButtonRow } from '../../ui/list-row';
 import { ProBadge } from '../../ui/pro-badge';
@@ -17,9 +16,8 @@ import { Section } from '../../ui/section';
 import { renderReportHtml } from './report-html';
 
 export function MonthlyReportSection(): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const formatter = useFormatter();
+  const locale = useLocale();
+  const { t, formatter } = locale;
   const navigation = useAppNavigation();
   const database = useDatabase();
   const { documentService, systemUiTracker } = useServices();
@@ -29,7 +27,7 @@ export function MonthlyReportSection(): ReactNode {
 
   const shareReport = useAction(async () => {
     const input = await fetchMonthlyReportInput(database, getReportInputRange(today));
-    const html = renderReportHtml(buildMonthlyReport(input, today), { language, t, formatter });
+    const html = renderReportHtml(buildMonthlyReport(input, today), locale);
     const name = `mood-journal-report-${monthStart.slice(0, 'YYYY-MM'.length)}.pdf`;
     await systemUiTracker.track(() => documentService.sharePdf({ name, html }));
   }, t('dataTransfer.fileFailed'));

@@ -5,9 +5,9 @@ import {
   type HeatmapCell,
   type MonthlyReport,
 } from '@mood-habit-journal/domain';
-import type { Locale } from '../../i18n/insight-template';
+import type { Locale } from '../../i18n/locale';
 import { lightTheme } from '../../ui/theme-tokens';
-import { type Html, html } from './html';
+import { html, type Html } from './html';
 
 const { colors, moodColors } = lightTheme;
 const EMPTY_CELL_COLORS = {

@@ -8,8 +8,7 @@ import {
   buildUserData,
 } from '@mood-habit-journal/domain/testing';
 import { BACKUP_V1_DATA } from '../../../test/backup-fixture';
-import { createI18n } from '../../i18n/create-i18n';
-import { Formatter } from '../../i18n/formatter';
+import { createLocale } from '../../i18n/locale';
 import { renderReportHtml } from './report-html';
 
 const MONDAY = 1;
@@ -17,11 +16,7 @@ const MARKUP = '<img src="x">';
 
 function renderHtml(records: Partial<UserRecords>, language: Language = 'en') {
   const report = buildMonthlyReport(buildUserData(records), '2027-01-06');
-  return renderReportHtml(report, {
-    language,
-    t: createI18n(language).t,
-    formatter: new Formatter(language),
-  });
+  return renderReportHtml(report, createLocale(language));
 }
 
 function renderText(records: Partial<UserRecords>, language?: Language) {

@@ -1,9 +1,9 @@
 import type { MonthlyReport } from '@mood-habit-journal/domain';
-import type { Locale } from '../../i18n/insight-template';
 import { getInsightText } from '../../i18n/insight-text';
+import type { Locale } from '../../i18n/locale';
 import { getTagLabel } from '../../i18n/tag-label';
 import { renderAverages, renderHabitRates } from './comparison-tables';
-import { type Html, html } from './html';
+import { html, type Html } from './html';
 import { renderMoodOverview } from './mood-overview';
 import { REPORT_STYLES } from './report-styles';
 
