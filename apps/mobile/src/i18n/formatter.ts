@@ -35,6 +35,9 @@ const NUMBER_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 type NumberStyle = keyof typeof NUMBER_STYLES;
 
+/** Displayed instead of a number that is unknown. */
+export const MISSING_VALUE = '–';
+
 const REFERENCE_SUNDAY = '2023-01-01';
 const MONDAY_FIRST_LANGUAGES: Language[] = ['zh', 'de', 'es', 'fr'];
 

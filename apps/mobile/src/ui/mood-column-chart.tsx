@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
+import { MISSING_VALUE } from '../i18n/formatter';
 import { useFormatter } from '../i18n/language-provider';
 import { formatMeanScore, formatScoreSummary } from '../i18n/score-summary-text';
 import { HIDDEN_AXIS } from './chart-axis';
@@ -84,7 +85,7 @@ function ColumnLabel({ name, shortLabel, summary }: MoodColumn): ReactNode {
       aria-label={`${name}: ${formatScoreSummary(summary, t, formatter)}`}
     >
       <ChartLabel style={{ color: colors.text }}>
-        {summary ? formatMeanScore(summary.meanScore, formatter) : '–'}
+        {summary ? formatMeanScore(summary.meanScore, formatter) : MISSING_VALUE}
       </ChartLabel>
       <ChartLabel>{shortLabel}</ChartLabel>
     </Column>

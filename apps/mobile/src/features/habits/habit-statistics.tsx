@@ -8,13 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { HabitHistory } from '../../database/habit-history';
 import { useToday } from '../../hooks/app-contexts';
+import { MISSING_VALUE } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/language-provider';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-
-const NO_VALUE = '–';
 
 export function HabitStatistics({ habit, logs }: HabitHistory): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function HabitStatistics({ habit, logs }: HabitHistory): ReactNode {
     },
     {
       label: t('habits.detail.completionRate'),
-      value: rate ? formatter.formatNumber(rate.ratio, 'percent') : NO_VALUE,
+      value: rate ? formatter.formatNumber(rate.ratio, 'percent') : MISSING_VALUE,
     },
   ];
   return (

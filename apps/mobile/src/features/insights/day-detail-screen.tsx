@@ -5,7 +5,8 @@ import { observeAnalysisInput } from '../../database/daily-records';
 import { observeJournalEntry } from '../../database/journal-entries';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useFormatter } from '../../i18n/language-provider';
-import { getTagLabel } from '../../i18n/tag-label';
+import { getMoodLabel } from '../../i18n/mood-label';
+import { listTagLabels } from '../../i18n/tag-label';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { Button } from '../../ui/button';
@@ -36,16 +37,15 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>): ReactNode 
 
 function DayMoodCard({ entry, tags }: { entry?: MoodEntry; tags: MoodTag[] }): ReactNode {
   const { t } = useTranslation();
-  const tagLabels = tags
-    .filter(({ key }) => entry?.tags.includes(key))
-    .map((tag) => getTagLabel(tag, t));
+  const score = entry?.score ?? null;
+  const tagLabels = listTagLabels(tags, entry?.tags ?? [], t);
   return (
     <Card>
       <Row gap="lg">
-        <MoodFace score={entry?.score ?? null} size={56} />
+        <MoodFace score={score} size={56} />
         <Column fill>
           <Text role="heading" variant="headline">
-            {entry ? t(`mood.score.${entry.score}`) : t('mood.notLogged')}
+            {getMoodLabel(score, t)}
           </Text>
           {tagLabels.length > 0 && (
             <Text variant="callout" color="textSecondary">

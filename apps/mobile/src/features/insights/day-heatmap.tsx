@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useToday } from '../../hooks/app-contexts';
 import { useFormatter } from '../../i18n/language-provider';
+import { getMoodLabel } from '../../i18n/mood-label';
 import { ChartLabel } from '../../ui/chart-label';
 import { HeatmapRect } from '../../ui/heatmap-rect';
 import { useTheme } from '../../ui/theme';
@@ -51,7 +52,7 @@ function DayCell({ date, score, onPress }: HeatmapCell & { onPress: () => void }
   const formatter = useFormatter();
   const { colors, moodColors } = useTheme();
   const isToday = date === useToday();
-  const moodLabel = score === null ? t('mood.notLogged') : t(`mood.score.${score}`);
+  const moodLabel = getMoodLabel(score, t);
   return (
     <Touchable
       role="button"

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JournalListItem } from '../../database/journal-entries';
 import { useFormatter } from '../../i18n/language-provider';
+import { getMoodLabel } from '../../i18n/mood-label';
 import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -16,7 +17,7 @@ export const JournalListRow = memo(function JournalListRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dateLabel = useFormatter().formatDate(date, 'full');
-  const moodLabel = score === null ? t('mood.notLogged') : t(`mood.score.${score}`);
+  const moodLabel = getMoodLabel(score, t);
   return (
     <Card
       aria-label={`${dateLabel}, ${moodLabel}, ${preview}`}

@@ -1,9 +1,9 @@
 import type { MonthlyAverage, MonthlyReport, ReportHabitRate } from '@mood-habit-journal/domain';
+import { MISSING_VALUE } from '../../i18n/formatter';
 import type { Locale } from '../../i18n/locale';
 import { lightTheme } from '../../ui/theme-tokens';
 import { html, type Html } from './html';
 import { renderBar } from './report-charts';
-import { MISSING_VALUE } from './report-styles';
 
 export function renderAverages(report: MonthlyReport, locale: Locale): Html | null {
   if (report.averages.length === 0) {

@@ -1,9 +1,10 @@
-import { type MonthlyReport, roundToTenth } from '@mood-habit-journal/domain';
+import type { MonthlyReport } from '@mood-habit-journal/domain';
+import { MISSING_VALUE } from '../../i18n/formatter';
 import type { Locale } from '../../i18n/locale';
+import { formatMeanScore } from '../../i18n/score-summary-text';
 import { lightTheme } from '../../ui/theme-tokens';
 import { html, type Html } from './html';
 import { renderBar, renderCalendarHeatmap } from './report-charts';
-import { MISSING_VALUE } from './report-styles';
 
 export function renderMoodOverview(report: MonthlyReport, locale: Locale): Html {
   const breakdowns =
@@ -43,7 +44,7 @@ function renderWeekdayMeans({ weekdayMoods }: MonthlyReport, { t, formatter }: L
   );
   const valueCells = formatter.orderedWeekdays.map((weekday) => {
     const mood = weekdayMoods.find((candidate) => candidate.weekday === weekday);
-    const mean = mood && formatter.formatNumber(roundToTenth(mood.meanScore), 'decimal');
+    const mean = mood && formatMeanScore(mood.meanScore, formatter);
     return html`<td>${mean ?? MISSING_VALUE}</td>`;
   });
   return html`<section>

@@ -4,9 +4,6 @@ import { html } from './html';
 
 const { colors } = lightTheme;
 
-/** Fills a table cell whose value is unknown. */
-export const MISSING_VALUE = '–';
-
 // No rule sets a background, since web views may omit backgrounds in print. Fills are inline SVG.
 export const REPORT_STYLES = html`<style>
   @page {

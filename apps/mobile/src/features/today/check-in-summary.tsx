@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getTagLabel } from '../../i18n/tag-label';
+import { listTagLabels } from '../../i18n/tag-label';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -19,9 +19,7 @@ interface CheckInSummaryProps {
 export function CheckInSummary({ entry, allTags, onEdit }: CheckInSummaryProps): ReactNode {
   const { t } = useTranslation();
   const moodLabel = t(`mood.score.${entry.score}`);
-  const tagLabels = allTags
-    .filter((tag) => entry.tags.includes(tag.key))
-    .map((tag) => getTagLabel(tag, t));
+  const tagLabels = listTagLabels(allTags, entry.tags, t);
   return (
     <Card
       aria-label={t('today.editCheckIn', { summary: [moodLabel, ...tagLabels].join(', ') })}
