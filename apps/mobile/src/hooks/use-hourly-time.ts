@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from './app-contexts';
-import { useLifecycleListener } from './use-lifecycle-listener';
+import { useForegroundListener } from './use-foreground-listener';
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -15,11 +15,7 @@ export function useHourlyTime(): Date {
     return () => clearTimeout(timer);
   }, [clock, time]);
 
-  useLifecycleListener((state) => {
-    if (state === 'active') {
-      setTime(clock.getNow());
-    }
-  });
+  useForegroundListener(() => setTime(clock.getNow()));
 
   return time;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { observeEntitlement } from '../../database/entitlement';
 import { useServices } from '../../hooks/app-contexts';
-import { useLifecycleListener } from '../../hooks/use-lifecycle-listener';
+import { useForegroundListener } from '../../hooks/use-foreground-listener';
 import { useQuery } from '../../hooks/use-query';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
@@ -26,11 +26,7 @@ function FreeTierAd(): ReactNode {
   }, [adService]);
 
   useEffect(() => startAds(), [startAds]);
-  useLifecycleListener((state) => {
-    if (state === 'active') {
-      startAds();
-    }
-  });
+  useForegroundListener(startAds);
 
   return canShowAds && <LabeledBanner />;
 }

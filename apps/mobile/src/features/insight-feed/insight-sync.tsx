@@ -13,7 +13,7 @@ import {
 } from 'rxjs';
 import { observeInsightTriggers } from '../../database/insight-triggers';
 import { useDatabase, useIsPaid, useServices, useToday } from '../../hooks/app-contexts';
-import { useLifecycleListener } from '../../hooks/use-lifecycle-listener';
+import { useForegroundListener } from '../../hooks/use-foreground-listener';
 import { useLocale } from '../../i18n/language-provider';
 import { generateFirstInsight, generatePaidInsights } from './generate-insights';
 import { processRequestQueue } from './process-request-queue';
@@ -63,11 +63,7 @@ export function InsightSync(): ReactNode {
     () => services.networkMonitor.subscribe(() => retryTriggers.next()),
     [services, retryTriggers],
   );
-  useLifecycleListener((state) => {
-    if (state === 'active') {
-      retryTriggers.next();
-    }
-  });
+  useForegroundListener(() => retryTriggers.next());
 
   return null;
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { useServices, useSettings, useToday } from '../../hooks/app-contexts';
-import { useLifecycleListener } from '../../hooks/use-lifecycle-listener';
+import { useForegroundListener } from '../../hooks/use-foreground-listener';
 import { useRefreshEntitlement } from './use-refresh-entitlement';
 
 /** Keeps the cached entitlement equal to the store's. */
@@ -19,11 +19,7 @@ export function EntitlementSync(): ReactNode {
   useEffect(() => requestRefresh(), [requestRefresh, onboardingDone, today]);
   useEffect(() => entitlementStore.subscribe(requestRefresh), [entitlementStore, requestRefresh]);
   useEffect(() => networkMonitor.subscribe(requestRefresh), [networkMonitor, requestRefresh]);
-  useLifecycleListener((state) => {
-    if (state === 'active') {
-      requestRefresh();
-    }
-  });
+  useForegroundListener(requestRefresh);
 
   return null;
 }
