@@ -16,7 +16,6 @@ import { MonthlyReportSection } from '../features/monthly-report/monthly-report-
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
 import { LegalLinks } from '../features/paywall/legal-links';
 import { SubscriptionSection } from '../features/paywall/subscription-section';
-import { OnboardingReminderSection } from '../features/reminders/onboarding-reminder-section';
 import { ReminderSection } from '../features/reminders/reminder-section';
 import { AppearanceSection } from '../features/settings/appearance-section';
 import { SettingsScreen } from '../features/settings/settings-screen';
@@ -26,7 +25,7 @@ export function ComposedOnboardingScreen(): ReactNode {
   return (
     <OnboardingScreen>
       <AppearanceSection />
-      <OnboardingReminderSection />
+      <ReminderSection maxCount={1} />
       <HealthSection />
       <AiSection />
       <OnboardingDataSection />
