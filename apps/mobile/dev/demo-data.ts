@@ -6,10 +6,10 @@ import {
   toLocalDate,
 } from '@mood-habit-journal/domain';
 import { generateDiary } from '@mood-habit-journal/domain/testing/diary-generator';
+import { writeStatements } from '../src/database/bulk-write';
 import type { Database } from '../src/database/database';
 import { fetchSettings, updateSettings } from '../src/database/settings';
-import { prepareSaveUserRecords } from '../src/database/user-record-tables';
-import { writeChanges } from '../src/database/write-records';
+import { encodeSaveUserRecords } from '../src/database/user-record-tables';
 import { FakeHealthSource } from '../test/fakes/fake-health-source';
 
 const DEMO_DAY_COUNT = 365;
@@ -28,7 +28,7 @@ export async function seedDemoDatabase(database: Database, now: Date): Promise<v
     journalRate: 0.5,
     seed: 1,
   });
-  await writeChanges(database, () => prepareSaveUserRecords(database, diary));
+  await writeStatements(database, () => encodeSaveUserRecords(diary));
   await updateSettings(database, { onboardingDone: true });
 }
 

@@ -1,8 +1,8 @@
 import type { UserRecords } from '@mood-habit-journal/domain';
+import { writeStatements } from '../src/database/bulk-write';
 import { type Database, openDatabase } from '../src/database/database';
 import type { SqliteConnection } from '../src/database/sqlite-connection';
-import { prepareSaveUserRecords } from '../src/database/user-record-tables';
-import { writeChanges } from '../src/database/write-records';
+import { encodeSaveUserRecords } from '../src/database/user-record-tables';
 import { openNodeSqliteConnection } from './node-sqlite-connection';
 
 /** Opens the production adapter on real SQLite, in memory unless `filePath` is given. */
@@ -12,6 +12,6 @@ export async function createTestDatabase(
 ): Promise<{ database: Database; connection: SqliteConnection }> {
   const connection = openNodeSqliteConnection(filePath);
   const database = await openDatabase(connection);
-  await writeChanges(database, () => prepareSaveUserRecords(database, records));
+  await writeStatements(database, () => encodeSaveUserRecords(records));
   return { database, connection };
 }

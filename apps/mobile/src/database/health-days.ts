@@ -4,7 +4,7 @@ import type { Database } from './database';
 import { healthDayTable } from './models/health-day-table';
 import { fetchRecords, whereDateInRange } from './read-records';
 import { fetchSettings } from './settings';
-import { prepareDelete, prepareSaveAll, writeChanges } from './write-records';
+import { prepareDelete, prepareSave, writeChanges } from './write-records';
 
 export function fetchHealthDays(database: Database, range: DateRange): Promise<HealthDay[]> {
   return fetchRecords(database, healthDayTable, whereDateInRange(range));
@@ -31,7 +31,9 @@ export function saveHealthDays(
       return [];
     }
     const storedDays = await fetchHealthDays(database, range);
-    return prepareSaveAll(database, healthDayTable, getChangedHealthDays(storedDays, readDays));
+    return getChangedHealthDays(storedDays, readDays).map((day) =>
+      prepareSave(database, healthDayTable, day),
+    );
   });
 }
 

@@ -11,7 +11,7 @@ import { fetchImportRecords, importDiary } from './import-records';
 it('writes no table if the write to the last table fails', async () => {
   const { database, connection } = await createTestDatabase();
   connection.executeScript(
-    "create trigger reject_logs before insert on habit_logs begin select raise(abort, 'disk full'); end",
+    "create trigger reject_entries before insert on journal_entries begin select raise(abort, 'disk full'); end",
   );
   const diary = parseImportFile(buildDaylioCsv(['2025-06-15,,good,yoga | knitting,A note']));
   const choices = {

@@ -5,10 +5,10 @@ import {
   type ImportRecords,
   planImport,
 } from '@mood-habit-journal/domain';
-import { encodeSaveAll, writeStatements } from './bulk-write';
+import { writeStatements } from './bulk-write';
 import type { Database } from './database';
 import { fetchRecords } from './read-records';
-import { USER_RECORD_TABLES } from './user-record-tables';
+import { encodeSaveUserRecords, USER_RECORD_TABLES } from './user-record-tables';
 
 export async function fetchImportRecords(database: Database): Promise<ImportRecords> {
   return {
@@ -32,13 +32,6 @@ export function importDiary(
 ): Promise<void> {
   return writeStatements(database, async () => {
     const existingRecords = await fetchImportRecords(database);
-    const records = planImport(diary, choices, { ...context, existingRecords });
-    return [
-      ...(await encodeSaveAll(USER_RECORD_TABLES.moodTags, records.moodTags)),
-      ...(await encodeSaveAll(USER_RECORD_TABLES.moodEntries, records.moodEntries)),
-      ...(await encodeSaveAll(USER_RECORD_TABLES.journalEntries, records.journalEntries)),
-      ...(await encodeSaveAll(USER_RECORD_TABLES.habits, records.habits)),
-      ...(await encodeSaveAll(USER_RECORD_TABLES.habitLogs, records.habitLogs)),
-    ];
+    return encodeSaveUserRecords(planImport(diary, choices, { ...context, existingRecords }));
   });
 }

@@ -1,6 +1,5 @@
 import type { UserRecords } from '@mood-habit-journal/domain';
 import { encodeSaveAll, type Statement } from './bulk-write';
-import type { Database } from './database';
 import type { Table } from './define-table';
 import { challengeTable } from './models/challenge-table';
 import { habitLogTable } from './models/habit-log-table';
@@ -10,7 +9,6 @@ import { insightTable } from './models/insight-table';
 import { journalEntryTable } from './models/journal-entry-table';
 import { moodEntryTable } from './models/mood-entry-table';
 import { moodTagTable } from './models/mood-tag-table';
-import { type Change, prepareSaveAll } from './write-records';
 
 export const USER_RECORD_TABLES: { [Key in keyof UserRecords]: Table<UserRecords[Key][number]> } = {
   moodEntries: moodEntryTable,
@@ -31,17 +29,4 @@ export async function encodeSaveUserRecords(records: Partial<UserRecords>): Prom
     statements.push(...(await encodeSaveAll<unknown>(USER_RECORD_TABLES[key], records[key] ?? [])));
   }
   return statements;
-}
-
-export async function prepareSaveUserRecords(
-  database: Database,
-  records: Partial<UserRecords>,
-): Promise<Change[]> {
-  const changeLists: Change[][] = [];
-  for (const key of USER_RECORD_KEYS) {
-    changeLists.push(
-      await prepareSaveAll<unknown>(database, USER_RECORD_TABLES[key], records[key] ?? []),
-    );
-  }
-  return changeLists.flat();
 }

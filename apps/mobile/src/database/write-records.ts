@@ -1,7 +1,6 @@
 import type { Model, Q } from '@nozbe/watermelondb';
 import type { Database } from './database';
 import type { Table } from './define-table';
-import { processInChunks } from './process-in-chunks';
 
 /** A prepared upsert or deletion. It has no effect until `writeChanges` commits it. */
 export type Change = Model;
@@ -26,19 +25,6 @@ export function prepareSave<Entity>(
   entity: NoInfer<Entity>,
 ): Change {
   return database.get(table.name).prepareCreateFromDirtyRaw(table.toRow(entity));
-}
-
-/** Prepares many upserts without blocking the screen. */
-export async function prepareSaveAll<Entity>(
-  database: Database,
-  table: Table<Entity>,
-  entities: NoInfer<Entity>[],
-): Promise<Change[]> {
-  const changes: Change[] = [];
-  await processInChunks(entities, (chunk) => {
-    changes.push(...chunk.map((entity) => prepareSave(database, table, entity)));
-  });
-  return changes;
 }
 
 /** Prepares the deletion of the records that match `clauses`, or of all if there is no clause. */
