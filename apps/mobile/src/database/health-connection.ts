@@ -1,10 +1,8 @@
 import {
   type DateRange,
   type HealthTimeZone,
-  type LocalDate,
   resolveHealthTimeZone,
 } from '@mood-habit-journal/domain';
-import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { Database } from './database';
 import {
@@ -16,11 +14,9 @@ import {
 import { fetchStoredHealthRange } from './health-days';
 import { deviceValueTable } from './models/device-value-table';
 import { healthDayTable } from './models/health-day-table';
-import { moodEntryTable } from './models/mood-entry-table';
-import { settingsTable } from './models/settings-table';
-import { fetchRecords, observeTables } from './read-records';
-import { fetchSettings } from './settings';
-import { prepareSave, writeChanges } from './write-records';
+import { observeTables } from './read-records';
+import { prepareUpdateSettings } from './settings';
+import { writeChanges } from './write-records';
 
 /** The reason for which the app, rather than the user, turned the connection off. */
 type HealthProblem = 'noData' | 'notRequested';
@@ -45,7 +41,7 @@ export function saveHealthConnection(
   { healthEnabled, problem }: { healthEnabled: boolean; problem?: HealthProblem },
 ): Promise<void> {
   return writeChanges(database, async () => [
-    prepareSave(database, settingsTable, { ...(await fetchSettings(database)), healthEnabled }),
+    await prepareUpdateSettings(database, { healthEnabled }),
     prepareSaveDeviceValue(database, HEALTH_PROBLEM, problem ?? null),
   ]);
 }
@@ -68,11 +64,4 @@ export function observeHealthStatus(database: Database): Observable<HealthStatus
     problem: await fetchDeviceValue(database, HEALTH_PROBLEM),
     hasStoredDays: (await fetchStoredHealthRange(database)) !== null,
   }));
-}
-
-export function observeEarliestMoodDate(database: Database): Observable<LocalDate | null> {
-  return observeTables(database, [moodEntryTable], async () => {
-    const [entry] = await fetchRecords(database, moodEntryTable, Q.sortBy('date'), Q.take(1));
-    return entry?.date ?? null;
-  });
 }

@@ -3,7 +3,7 @@ import type { Observable } from 'rxjs';
 import type { Database } from './database';
 import { settingsTable } from './models/settings-table';
 import { fetchRecords, observeTables } from './read-records';
-import { prepareSave, writeChanges } from './write-records';
+import { type Change, prepareSave, writeChanges } from './write-records';
 
 export async function fetchSettings(database: Database): Promise<Settings> {
   const [settings] = await fetchRecords(database, settingsTable);
@@ -14,9 +14,14 @@ export function observeSettings(database: Database): Observable<Settings> {
   return observeTables(database, [settingsTable], () => fetchSettings(database));
 }
 
+export async function prepareUpdateSettings(
+  database: Database,
+  changes: Partial<Settings>,
+): Promise<Change> {
+  const settings = await fetchSettings(database);
+  return prepareSave(database, settingsTable, { ...settings, ...changes });
+}
+
 export function updateSettings(database: Database, changes: Partial<Settings>): Promise<void> {
-  return writeChanges(database, async () => {
-    const settings = await fetchSettings(database);
-    return [prepareSave(database, settingsTable, { ...settings, ...changes })];
-  });
+  return writeChanges(database, async () => [await prepareUpdateSettings(database, changes)]);
 }

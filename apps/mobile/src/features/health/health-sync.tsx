@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeEarliestMoodDate } from '../../database/health-connection';
+import { observeEarliestLoggedDate } from '../../database/mood-entries';
 import { useDatabase, useServices, useSettings } from '../../hooks/app-contexts';
 import { useHourlyTime } from '../../hooks/use-hourly-time';
 import { useQuery } from '../../hooks/use-query';
@@ -14,7 +14,7 @@ export function HealthSync(): ReactNode {
   const { healthSource } = useServices();
   const { healthEnabled } = useSettings();
   const now = useHourlyTime();
-  const earliestMoodDate = useQuery(observeEarliestMoodDate);
+  const earliestMoodDate = useQuery(observeEarliestLoggedDate);
   const showToast = useShowToast();
   const showFailure = useEffectEvent(() => showToast(t('health.syncFailed')));
   // A new connection may grant a type that the stored days lack, such as sleep.

@@ -19,8 +19,11 @@ import {
 import { fetchAnalysisInput } from '../../database/daily-records';
 import type { Database } from '../../database/database';
 import { fetchInsight, fetchLatestInsights, prepareSaveInsight } from '../../database/insights';
-import { fetchLatestLoggedDates } from '../../database/logged-days';
-import { fetchLatestMoodEntries, fetchMoodEntries } from '../../database/mood-entries';
+import {
+  fetchLatestLoggedDates,
+  fetchLatestMoodEntries,
+  fetchMoodEntries,
+} from '../../database/mood-entries';
 import { fetchSettings } from '../../database/settings';
 import { writeChanges } from '../../database/write-records';
 import { composeInsightText } from '../../i18n/insight-text';

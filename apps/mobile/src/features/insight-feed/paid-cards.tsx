@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeInsight } from '../../database/insights';
-import { observeMoodEntries } from '../../database/logged-days';
+import { observeMoodEntries } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { Card } from '../../ui/card';

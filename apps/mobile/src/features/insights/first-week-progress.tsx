@@ -1,7 +1,7 @@
 import { FIRST_INSIGHT_DAY_COUNT } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeLatestLoggedDates } from '../../database/logged-days';
+import { observeLatestLoggedDates } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useAppNavigation } from '../../navigation/routes';

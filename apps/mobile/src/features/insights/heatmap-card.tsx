@@ -2,7 +2,7 @@ import { buildHeatmapCells, getHeatmapRange, summarizeScores } from '@mood-habit
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeMoodEntries } from '../../database/logged-days';
+import { observeMoodEntries } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useFormatter } from '../../i18n/language-provider';

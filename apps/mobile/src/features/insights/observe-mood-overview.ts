@@ -8,7 +8,7 @@ import {
 import { map, type Observable, switchMap } from 'rxjs';
 import { observeAnalysisInput } from '../../database/daily-records';
 import type { Database } from '../../database/database';
-import { observeLatestLoggedDates } from '../../database/logged-days';
+import { observeLatestLoggedDates } from '../../database/mood-entries';
 
 export function observeMoodOverview(
   database: Database,

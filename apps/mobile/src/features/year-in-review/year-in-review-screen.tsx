@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { observeLoggedYears } from '../../database/logged-days';
+import { observeLoggedYears } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useQuery } from '../../hooks/use-query';
 import { useAppNavigation } from '../../navigation/routes';
