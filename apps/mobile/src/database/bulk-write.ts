@@ -5,9 +5,9 @@ import { processInChunks } from './process-in-chunks';
 import { ALL_TABLES } from './schema';
 
 /** SQL with its parameters. Bulk writes use these, since a model per row takes seconds. */
-export type Statement = SQLiteQuery;
+export type SqlStatement = SQLiteQuery;
 
-export function encodeDeleteAll(table: Table<unknown>): Statement {
+export function encodeDeleteAll(table: Table<unknown>): SqlStatement {
   return [`delete from "${table.name}"`, []];
 }
 
@@ -15,13 +15,13 @@ export function encodeDeleteAll(table: Table<unknown>): Statement {
 export async function encodeSaveAll<Entity>(
   table: Table<Entity>,
   entities: NoInfer<Entity>[],
-): Promise<Statement[]> {
+): Promise<SqlStatement[]> {
   const columnNames = ['id', ...Object.keys(table.schema.columns)];
   const columnList = columnNames.map((name) => `"${name}"`).join();
   const placeholders = `('created', '', ${columnNames.map(() => '?').join()})`;
-  const statements: Statement[] = [];
+  const statements: SqlStatement[] = [];
   await processInChunks(entities, (chunk) => {
-    const rows: Record<string, Statement[1][number]>[] = chunk.map(table.toRow);
+    const rows: Record<string, SqlStatement[1][number]>[] = chunk.map(table.toRow);
     statements.push([
       `insert into "${table.name}" (_status, _changed, ${columnList}) values ${rows.map(() => placeholders).join()}`,
       rows.flatMap((row) => columnNames.map((name) => row[name] ?? null)),
@@ -33,7 +33,7 @@ export async function encodeSaveAll<Entity>(
 /** Runs `encodeStatements` with exclusive write access, and commits its result in one transaction. */
 export function writeStatements(
   database: Database,
-  encodeStatements: () => Statement[] | Promise<Statement[]>,
+  encodeStatements: () => SqlStatement[] | Promise<SqlStatement[]>,
 ): Promise<void> {
   return database.write(async () => {
     await database.adapter.unsafeExecute({ sqls: await encodeStatements() });

@@ -1,6 +1,6 @@
 import type { DateRange, MonthlyReportInput } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
-import { fetchAnalysisInput } from './daily-records';
+import { fetchAnalysisInput } from './analysis-input';
 import type { Database } from './database';
 import { insightTable } from './models/insight-table';
 import { fetchRecords } from './read-records';

@@ -1,7 +1,7 @@
 import type { Settings } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
-import { encodeSaveAll, type Statement } from './bulk-write';
+import { encodeSaveAll, type SqlStatement } from './bulk-write';
 import type { Database } from './database';
 import { type DeviceValue, fetchDeviceValue } from './device-values';
 import { challengeTable } from './models/challenge-table';
@@ -46,13 +46,13 @@ export function observeCanUndoRestore(database: Database): Observable<boolean> {
  * Stores `snapshots` until the next user edit, so these statements must end their transaction.
  * Triggers delete the snapshots atomically with the edit: after a crash, Undo cannot revert it.
  */
-export async function encodeSaveUndoSnapshots(snapshots: UndoSnapshot[]): Promise<Statement[]> {
+export async function encodeSaveUndoSnapshots(snapshots: UndoSnapshot[]): Promise<SqlStatement[]> {
   if (snapshots.length === 0) {
     return [[DELETE_SNAPSHOTS_SQL, []]];
   }
   return [
     ...(await encodeSaveAll(deviceValueTable, [{ key: UNDO_SNAPSHOTS.key, value: snapshots }])),
-    ...USER_EDIT_EVENTS.map((event): Statement => [
+    ...USER_EDIT_EVENTS.map((event): SqlStatement => [
       `create trigger if not exists "expire undo after ${event}" after ${event} begin ${DELETE_SNAPSHOTS_SQL}; end`,
       [],
     ]),

@@ -10,7 +10,7 @@ import {
 } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
 import { BACKUP_REMINDER_RESET_DATE } from './backup-status';
-import { encodeDeleteAll, encodeSaveAll, type Statement, writeStatements } from './bulk-write';
+import { encodeDeleteAll, encodeSaveAll, type SqlStatement, writeStatements } from './bulk-write';
 import type { Database } from './database';
 import { deviceValueTable } from './models/device-value-table';
 import { settingsTable } from './models/settings-table';
@@ -92,7 +92,7 @@ async function fetchAllTables(database: Database): Promise<UserData> {
   };
 }
 
-async function encodeReplacement(userData: UserData): Promise<Statement[]> {
+async function encodeReplacement(userData: UserData): Promise<SqlStatement[]> {
   return [
     ...Object.values(USER_RECORD_TABLES).map(encodeDeleteAll),
     ...(await encodeSaveUserRecords(userData)),

@@ -1,5 +1,5 @@
 import type { UserRecords } from '@mood-habit-journal/domain';
-import { encodeSaveAll, type Statement } from './bulk-write';
+import { encodeSaveAll, type SqlStatement } from './bulk-write';
 import type { Table } from './define-table';
 import { challengeTable } from './models/challenge-table';
 import { habitLogTable } from './models/habit-log-table';
@@ -23,8 +23,10 @@ export const USER_RECORD_TABLES: { [Key in keyof UserRecords]: Table<UserRecords
 
 const USER_RECORD_KEYS = Object.keys(USER_RECORD_TABLES) as (keyof UserRecords)[];
 
-export async function encodeSaveUserRecords(records: Partial<UserRecords>): Promise<Statement[]> {
-  const statements: Statement[] = [];
+export async function encodeSaveUserRecords(
+  records: Partial<UserRecords>,
+): Promise<SqlStatement[]> {
+  const statements: SqlStatement[] = [];
   for (const key of USER_RECORD_KEYS) {
     statements.push(...(await encodeSaveAll<unknown>(USER_RECORD_TABLES[key], records[key] ?? [])));
   }

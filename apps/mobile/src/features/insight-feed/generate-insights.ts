@@ -16,7 +16,7 @@ import {
   toLocalDate,
   WEEKLY_HISTORY_LENGTH,
 } from '@mood-habit-journal/domain';
-import { fetchAnalysisInput } from '../../database/daily-records';
+import { fetchAnalysisInput } from '../../database/analysis-input';
 import type { Database } from '../../database/database';
 import { fetchInsight, fetchLatestInsights, prepareSaveInsight } from '../../database/insights';
 import {

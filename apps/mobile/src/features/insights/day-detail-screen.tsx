@@ -1,7 +1,7 @@
 import type { JournalEntry, MoodEntry, MoodTag } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { observeAnalysisInput } from '../../database/daily-records';
+import { observeAnalysisInput } from '../../database/analysis-input';
 import { observeJournalEntry } from '../../database/journal-entries';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useFormatter } from '../../i18n/language-provider';

@@ -6,7 +6,7 @@ import {
   type MoodOverview,
 } from '@mood-habit-journal/domain';
 import { map, type Observable, switchMap } from 'rxjs';
-import { observeAnalysisInput } from '../../database/daily-records';
+import { observeAnalysisInput } from '../../database/analysis-input';
 import type { Database } from '../../database/database';
 import { observeLatestLoggedDates } from '../../database/mood-entries';
 

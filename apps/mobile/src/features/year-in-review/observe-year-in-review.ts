@@ -1,6 +1,6 @@
 import { buildYearInReview, getYearRange, type YearInReview } from '@mood-habit-journal/domain';
 import { map, type Observable } from 'rxjs';
-import { observeAnalysisInput } from '../../database/daily-records';
+import { observeAnalysisInput } from '../../database/analysis-input';
 import type { Database } from '../../database/database';
 
 export function observeYearInReview(
