@@ -151,7 +151,7 @@ export default defineConfig(
     },
   },
   restrictLayerImports('features', []),
-  restrictLayerImports('{hooks,i18n,navigation,services,ui}', ['siblingFeature']),
+  restrictLayerImports('{concurrency,hooks,i18n,navigation,services,ui}', ['siblingFeature']),
   restrictLayerImports('app-root', ['siblingFeature', 'upperLayer']),
   restrictLayerImports('database', ['siblingFeature', 'watermelon']),
   restrictLayerImports('platform', ['siblingFeature', 'deviceSdk', 'deviceApi']),

@@ -1,9 +1,9 @@
 import { Database as WatermelonDatabase } from '@nozbe/watermelondb';
 import type { ReaderInterface, WriterInterface } from '@nozbe/watermelondb/Database/WorkQueue';
 import type { Observable } from 'rxjs';
+import { SerialQueue } from '../concurrency/serial-queue';
 import { migrateSchema } from './migrate-schema';
 import { ALL_TABLES, migrations, schema } from './schema';
-import { SerialQueue } from './serial-queue';
 import { SqliteAdapter } from './sqlite-adapter';
 import type { SqliteConnection } from './sqlite-connection';
 

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../concurrency/yield-to-event-loop';
+
 // From 1,000 operations, WatermelonDB's encodeBatch rebuilds every index in one blocking step.
 const CHUNK_SIZE = 900;
 
@@ -13,9 +15,4 @@ export async function processInChunks<Item>(
     const chunk = items.slice(startIndex, startIndex + CHUNK_SIZE);
     processChunk(chunk, startIndex + chunk.length);
   }
-}
-
-/** Lets pending renders and touches run. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -11,9 +11,10 @@ import type {
 import type { SerializedQuery } from '@nozbe/watermelondb/Query';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 import { Subject } from 'rxjs';
-import { processInChunks, yieldToEventLoop } from './process-in-chunks';
+import { SerialQueue } from '../concurrency/serial-queue';
+import { yieldToEventLoop } from '../concurrency/yield-to-event-loop';
+import { processInChunks } from './process-in-chunks';
 import { runTransaction } from './run-transaction';
-import { SerialQueue } from './serial-queue';
 import type { SqliteConnection, SqliteValue } from './sqlite-connection';
 
 const LARGE_STATEMENT_PARAMETER_COUNT = 1000;

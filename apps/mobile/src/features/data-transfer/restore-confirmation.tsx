@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { yieldToEventLoop } from '../../database/process-in-chunks';
+import { yieldToEventLoop } from '../../concurrency/yield-to-event-loop';
 import { restoreUserData } from '../../database/user-data';
 import { useDatabase, useServices, useSettings } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';

@@ -6,8 +6,8 @@ import {
 } from '@mood-habit-journal/domain';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { yieldToEventLoop } from '../../concurrency/yield-to-event-loop';
 import { saveBackupDate } from '../../database/backup-status';
-import { yieldToEventLoop } from '../../database/process-in-chunks';
 import { fetchUserData } from '../../database/user-data';
 import { useDatabase, useServices } from '../../hooks/app-contexts';
 import { type Action, useAction } from '../../hooks/use-action';

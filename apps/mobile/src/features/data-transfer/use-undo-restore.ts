@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { yieldToEventLoop } from '../../database/process-in-chunks';
+import { yieldToEventLoop } from '../../concurrency/yield-to-event-loop';
 import { undoRestore } from '../../database/user-data';
 import { useDatabase } from '../../hooks/app-contexts';
 import { type Action, useAction } from '../../hooks/use-action';

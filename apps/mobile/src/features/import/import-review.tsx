@@ -9,8 +9,8 @@ import {
 } from '@mood-habit-journal/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { yieldToEventLoop } from '../../concurrency/yield-to-event-loop';
 import { importDiary } from '../../database/import-records';
-import { yieldToEventLoop } from '../../database/process-in-chunks';
 import { useDatabase, useServices } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
 import { useDiscardConfirmation } from '../../hooks/use-discard-confirmation';

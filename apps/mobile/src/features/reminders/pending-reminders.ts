@@ -1,6 +1,6 @@
-import { planReminderTimestamps, type LocalDate } from '@mood-habit-journal/domain';
+import { type LocalDate, planReminderTimestamps } from '@mood-habit-journal/domain';
 import isEqual from 'fast-deep-equal/es6';
-import { SerialQueue } from '../../database/serial-queue';
+import { SerialQueue } from '../../concurrency/serial-queue';
 import type { Clock } from '../../services/clock';
 import type { ReminderScheduler } from '../../services/reminder-scheduler';
 
