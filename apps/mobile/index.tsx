@@ -2,10 +2,10 @@ import { registerRootComponent } from 'expo';
 import { App } from './src/app-root/app';
 import { openDatabase } from './src/database/database';
 import { createDeviceServices } from './src/platform/device-services';
-import { createEntitlementStore } from './src/platform/expo-iap-entitlement-store';
+import { createExpoIapEntitlementStore } from './src/platform/expo-iap-entitlement-store';
 import { openExpoSqliteConnection } from './src/platform/expo-sqlite-connection';
-import { createAdBanner } from './src/platform/google-mobile-ads-ad-banner';
-import { createAdService } from './src/platform/google-mobile-ads-ad-service';
+import { createGoogleAdBanner } from './src/platform/google-mobile-ads-ad-banner';
+import { createGoogleAdService } from './src/platform/google-mobile-ads-ad-service';
 import { createHealthKitHealthSource } from './src/platform/healthkit-health-source';
 import { createHttpInsightClient } from './src/platform/http-insight-client';
 import { readPublicEnvironment } from './src/platform/public-environment';
@@ -17,9 +17,9 @@ const deviceServices = createDeviceServices();
 
 const services: Services = {
   ...deviceServices,
-  AdBanner: createAdBanner(environment.bannerUnitIds),
-  adService: createAdService(),
-  entitlementStore: createEntitlementStore(environment.productIds, deviceServices.clock),
+  AdBanner: createGoogleAdBanner(environment.bannerUnitIds),
+  adService: createGoogleAdService(),
+  entitlementStore: createExpoIapEntitlementStore(environment.productIds, deviceServices.clock),
   healthSource: createHealthKitHealthSource(),
   insightClient: createHttpInsightClient(environment.insightUrl),
   legalUrls: environment.legalUrls,

@@ -1,7 +1,7 @@
 import type { Services } from '../services/services';
 import { createSystemUiTracker } from '../services/system-ui-tracker';
 import { createExpoDeviceAuthenticator } from './expo-device-authenticator';
-import { createDocumentService } from './expo-document-service';
+import { createExpoDocumentService } from './expo-document-service';
 import { createExpoHaptics } from './expo-haptics';
 import { createExpoIdGenerator } from './expo-id-generator';
 import { getDeviceLocaleTags } from './expo-locale-tags';
@@ -33,7 +33,7 @@ export function createDeviceServices(): DeviceServices {
     clock: createSystemClock(),
     deviceAuthenticator: createExpoDeviceAuthenticator(),
     dialogs: createNativeDialogs(),
-    documentService: createDocumentService(),
+    documentService: createExpoDocumentService(),
     getLocaleTags: getDeviceLocaleTags,
     haptics: createExpoHaptics(),
     idGenerator: createExpoIdGenerator(),

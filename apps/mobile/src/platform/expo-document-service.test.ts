@@ -1,4 +1,4 @@
-import { createDocumentService } from './expo-document-service';
+import { createExpoDocumentService } from './expo-document-service';
 
 const mockContentsByUri = new Map<string, Uint8Array>();
 jest.mock('expo-file-system', () => ({
@@ -16,13 +16,13 @@ beforeEach(() => void mockContentsByUri.set(DOCUMENT.uri, CONTENT));
 
 describe('readDocument', () => {
   it("deletes the picker's copy", async () => {
-    await createDocumentService().readDocument(DOCUMENT);
+    await createExpoDocumentService().readDocument(DOCUMENT);
 
     expect(mockContentsByUri.size).toBe(0);
   });
 
   it('returns the content again on a second call', async () => {
-    const documentService = createDocumentService();
+    const documentService = createExpoDocumentService();
     await documentService.readDocument(DOCUMENT);
 
     expect(await documentService.readDocument(DOCUMENT)).toEqual(CONTENT);

@@ -17,7 +17,7 @@ const A4_PAGE_SIZE = { width: 595, height: 842 };
 const LETTER_PAGE_SIZE = { width: 612, height: 792 };
 const LETTER_REGION_CODES = ['US', 'CA', 'MX', 'CL', 'CO', 'CR', 'GT', 'PA', 'PH', 'PR', 'VE'];
 
-export function createDocumentService(): DocumentService {
+export function createExpoDocumentService(): DocumentService {
   // Restore and Import pass a document to each other, so it can be read a second time.
   const contentsByDocument = new WeakMap<PickedDocument, Promise<Uint8Array>>();
   return {

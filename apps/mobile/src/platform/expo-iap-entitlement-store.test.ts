@@ -1,13 +1,16 @@
 import { EventEmitter } from 'node:events';
 import * as expoIap from 'expo-iap';
-import { createEntitlementStore } from './expo-iap-entitlement-store';
+import { createExpoIapEntitlementStore } from './expo-iap-entitlement-store';
 
 jest.mock('expo-iap');
 
 const iap = jest.mocked(expoIap);
 const storeEvents = new EventEmitter();
 const clock = { getNow: () => new Date('2027-01-06T10:00Z') };
-const store = createEntitlementStore({ monthly: 'pro_monthly', yearly: 'pro_yearly' }, clock);
+const store = createExpoIapEntitlementStore(
+  { monthly: 'pro_monthly', yearly: 'pro_yearly' },
+  clock,
+);
 
 const plan = {
   productId: 'pro_yearly',

@@ -19,7 +19,10 @@ import { createPlayBillingAdapter } from './expo-iap-play-billing-adapter';
 import type { ProductIds } from './expo-iap-store-adapter';
 import { createStoreKitAdapter } from './expo-iap-store-kit-adapter';
 
-export function createEntitlementStore(productIds: ProductIds, clock: Clock): EntitlementStore {
+export function createExpoIapEntitlementStore(
+  productIds: ProductIds,
+  clock: Clock,
+): EntitlementStore {
   const adapter =
     Platform.OS === 'ios'
       ? createStoreKitAdapter(productIds)

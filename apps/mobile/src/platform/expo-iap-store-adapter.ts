@@ -3,7 +3,7 @@ import type { ProductSubscription, RequestSubscriptionPropsByPlatforms } from 'e
 
 export type ProductIds = Record<PlanPeriod, string>;
 
-export type PlanTerms = Pick<SubscriptionPlan, 'displayPrice' | 'price' | 'hasTrial'>;
+type PlanTerms = Pick<SubscriptionPlan, 'displayPrice' | 'price' | 'hasTrial'>;
 
 /** The part of expo-iap that differs between StoreKit and Play Billing. Requires a connection. */
 export interface StoreAdapter {

@@ -48,7 +48,7 @@ export function createExpoReminderScheduler(): ReminderScheduler {
 async function getPermission(): Promise<NotificationPermission> {
   const { granted, status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted) {
-    // `status` is no use here: Android 13 reports 'denied' before the first request.
+    // Android 13 reports the `status` 'denied' even before the first request.
     return canAskAgain ? 'requestable' : 'blocked';
   }
   // Android can disable the app's notifications, or one channel, while the permission is granted.

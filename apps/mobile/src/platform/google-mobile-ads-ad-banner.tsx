@@ -6,7 +6,7 @@ import type { AdBannerProps } from '../services/ad-service';
 const MAX_BANNER_HEIGHT = 100;
 const REQUEST_OPTIONS = { requestNonPersonalizedAdsOnly: true };
 
-export function createAdBanner(unitIds: {
+export function createGoogleAdBanner(unitIds: {
   ios: string;
   android: string;
 }): ComponentType<AdBannerProps> {

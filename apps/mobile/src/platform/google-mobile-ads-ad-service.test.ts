@@ -1,4 +1,4 @@
-import { createAdService } from './google-mobile-ads-ad-service';
+import { createGoogleAdService } from './google-mobile-ads-ad-service';
 
 const mockConsent = {
   gatherConsent: jest.fn(),
@@ -29,7 +29,7 @@ it.each([
   [unknownConsent, { canShowAds: false, hasPrivacyOptions: false }],
 ])('maps the consent %j to the status %j', async (consent, expectedStatus) => {
   mockConsent.gatherConsent.mockResolvedValue(consent);
-  const adService = createAdService();
+  const adService = createGoogleAdService();
 
   await adService.startAds();
 
@@ -39,7 +39,7 @@ it.each([
 it('does not initialize the SDK without consent', async () => {
   mockConsent.gatherConsent.mockResolvedValue(unknownConsent);
 
-  await createAdService().startAds();
+  await createGoogleAdService().startAds();
 
   expect(mockSdk.initialize).not.toHaveBeenCalled();
 });
@@ -48,13 +48,13 @@ it('uses the stored consent when the consent request fails', async () => {
   mockConsent.gatherConsent.mockRejectedValue(new Error('consent-update-failed'));
   mockConsent.getConsentInfo.mockResolvedValue(obtainedConsent);
 
-  await createAdService().startAds();
+  await createGoogleAdService().startAds();
 
   expect(mockSdk.initialize).toHaveBeenCalledTimes(1);
 });
 
 it('requests consent once for repeated calls', async () => {
-  const adService = createAdService();
+  const adService = createGoogleAdService();
 
   await Promise.all([adService.startAds(), adService.startAds()]);
   await adService.startAds();
@@ -64,7 +64,7 @@ it('requests consent once for repeated calls', async () => {
 
 it('requests consent again after a call that obtained none', async () => {
   mockConsent.gatherConsent.mockResolvedValueOnce(unknownConsent);
-  const adService = createAdService();
+  const adService = createGoogleAdService();
 
   await adService.startAds();
   await adService.startAds();
@@ -77,7 +77,7 @@ it('applies the result of the privacy options form', async () => {
     ...obtainedConsent,
     canRequestAds: false,
   });
-  const adService = createAdService();
+  const adService = createGoogleAdService();
   await adService.startAds();
 
   await adService.showPrivacyOptions();

@@ -7,7 +7,7 @@ import {
 } from 'react-native-google-mobile-ads';
 import { type AdService, INITIAL_AD_STATUS } from '../services/ad-service';
 
-export function createAdService(): AdService {
+export function createGoogleAdService(): AdService {
   const listeners = new Set<() => void>();
   let status = INITIAL_AD_STATUS;
   let isStarting = false;
