@@ -5,12 +5,11 @@ import { Formatter } from './formatter';
 
 export interface Locale {
   language: Language;
-  i18n: i18n;
   t: TFunction;
   formatter: Formatter;
 }
 
-export function createLocale(language: Language): Locale {
+export function createLocale(language: Language): Locale & { i18n: i18n } {
   const i18n = createI18n(language);
   return { language, i18n, t: i18n.t, formatter: new Formatter(language) };
 }
