@@ -121,6 +121,7 @@ describe('parseBackup', () => {
     ['mood_entries', 1, 'date', '2027-02-30'],
     ['mood_tags', 2, 'label_key', 'unknown'],
     ['habits', 2, 'weekdays.0', 7],
+    ['habits', 2, 'schedule_history.0.weekdays', [1, 1]],
     ['habits', 1, 'schedule_history.0', undefined],
     ['habit_logs', 3, 'done', 'yes'],
     ['journal_entries', 1, 'body', undefined],

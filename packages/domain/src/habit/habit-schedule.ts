@@ -1,4 +1,4 @@
-import { getWeekday, type LocalDate } from '../local-date';
+import { DAYS_PER_WEEK, getWeekday, type LocalDate } from '../local-date';
 import type { Habit, HabitLog } from './habit';
 
 export type HabitDayStatus = 'done' | 'missed' | 'unscheduled';
@@ -6,8 +6,9 @@ export type HabitDayStatus = 'done' | 'missed' | 'unscheduled';
 /** Returns whether the checklist offers `habit` on `date`, which may precede `habit.startDate`. */
 export function isHabitDue(habit: Habit, date: LocalDate): boolean {
   const { scheduleHistory } = habit;
-  const period = scheduleHistory.findLast(({ start }) => start <= date) ?? scheduleHistory[0];
-  return period.weekdays.includes(getWeekday(date));
+  const { weekdays } = scheduleHistory.findLast(({ start }) => start <= date) ?? scheduleHistory[0];
+  // A daily schedule avoids `getWeekday`, which parses `date`.
+  return weekdays.length === DAYS_PER_WEEK || weekdays.includes(getWeekday(date));
 }
 
 /** Returns whether `date` counts toward the streaks, rates and mood gap of `habit`. */

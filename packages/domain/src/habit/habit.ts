@@ -32,7 +32,7 @@ export type HabitColor = (typeof HABIT_COLORS)[number];
 /** The weekdays on which a habit is due, from `start` until the next period. */
 export interface SchedulePeriod {
   start: LocalDate;
-  /** Empty while the habit is archived. */
+  /** Distinct. Empty while the habit is archived. */
   weekdays: Weekday[];
 }
 

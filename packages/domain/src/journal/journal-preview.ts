@@ -4,5 +4,7 @@ import { foldText } from '../text';
 export function getJournalPreview(body: string, searchText = ''): string {
   const foldedSearchText = foldText(searchText);
   const lines = body.split('\n').map((line) => line.trim());
-  return lines.find((line) => line !== '' && foldText(line).includes(foldedSearchText)) ?? '';
+  const isMatch = (line: string): boolean =>
+    searchText === '' || foldText(line).includes(foldedSearchText);
+  return lines.find((line) => line !== '' && isMatch(line)) ?? '';
 }

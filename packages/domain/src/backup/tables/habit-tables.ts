@@ -9,7 +9,10 @@ import {
 import { WEEKDAYS } from '../../local-date';
 import { defineTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
 
-const weekdaysSchema = v.array(v.picklist(WEEKDAYS));
+const weekdaysSchema = v.pipe(
+  v.array(v.picklist(WEEKDAYS)),
+  v.check((weekdays) => new Set(weekdays).size === weekdays.length),
+);
 const schedulePeriodSchema = v.object({ start: localDateSchema, weekdays: weekdaysSchema });
 
 export const habitTable = defineTable({
