@@ -30,8 +30,8 @@ export async function enterText(label: string, text: string): Promise<void> {
 }
 
 export async function setSwitch(name: string | RegExp, value: boolean): Promise<void> {
-  const control = await screen.findByRole('switch', { name });
-  await flushUpdates(() => void fireEvent(control, 'valueChange', value));
+  const control = await screen.findByRole('switch', { name, checked: !value });
+  await flushUpdates(() => void fireEvent.press(control));
 }
 
 /** Emits the event of the native back button or swipe on the top stack screen. */

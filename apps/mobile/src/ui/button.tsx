@@ -1,19 +1,21 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './icon';
+import { Spinner } from './spinner';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { type ColorToken, radius, spacing } from './theme-tokens';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'destructive' | 'destructivePrimary';
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorToken; background?: ColorToken }> = {
   primary: { foreground: 'onAccent', background: 'accent' },
   secondary: { foreground: 'accent', background: 'accentMuted' },
   plain: { foreground: 'accent' },
   destructive: { foreground: 'danger' },
+  destructivePrimary: { foreground: 'onAccent', background: 'danger' },
 };
 
 interface ButtonProps {
@@ -47,7 +49,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, background && { backgroundColor: colors[background] }]}
     >
-      {isPending && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {isPending && <Spinner color={foreground} />}
       {icon && !isPending && <Icon icon={icon} color={foreground} size={20} />}
       <Text variant="headline" color={foreground} align="center">
         {label}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -50,8 +50,8 @@ export function Chip({
   );
 }
 
-export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactNode {
-  return <View style={styles.group} {...props} />;
+export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

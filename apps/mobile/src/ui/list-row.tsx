@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
+import { Spinner } from './spinner';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { spacing } from './theme-tokens';
@@ -56,7 +57,6 @@ export function ButtonRow({
   trailing = <Icon icon={ChevronRight} size={20} />,
   ...label
 }: ButtonRowProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Touchable
       role="button"
@@ -64,10 +64,7 @@ export function ButtonRow({
       disabled={disabled || isPending}
       onPress={onPress}
     >
-      <ListRow
-        {...label}
-        trailing={isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : trailing}
-      />
+      <ListRow {...label} trailing={isPending ? <Spinner /> : trailing} />
     </Touchable>
   );
 }
@@ -91,26 +88,37 @@ interface SwitchRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
+/** The whole row is the control: `Switch` is below the minimum touch size and ignores `aria-label`. */
 export function SwitchRow({ value, onValueChange, disabled, ...label }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <ListRow
-      {...label}
-      trailing={
-        <Switch
-          aria-label={label.title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={disabled}
-          trackColor={{ true: colors.accent, false: colors.border }}
-          thumbColor={colors.switchThumb}
-          ios_backgroundColor={colors.border}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={label.title}
+      accessibilityHint={label.description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListRow
+        {...label}
+        trailing={
+          <View aria-hidden style={styles.switch}>
+            <Switch
+              focusable={false}
+              value={value}
+              trackColor={{ true: colors.accent, false: colors.border }}
+              thumbColor={colors.switchThumb}
+              ios_backgroundColor={colors.border}
+            />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  row: { minHeight: 52, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  switch: { pointerEvents: 'none' },
 });

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from './theme';
+import { View } from 'react-native';
+import { Spinner } from './spinner';
 import { spacing } from './theme-tokens';
 
 export function LoadingState(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <ActivityIndicator
+    <View
+      accessible
+      role="progressbar"
       aria-label={t('app.loading')}
-      color={colors.accent}
       style={{ padding: spacing.xxl }}
-    />
+    >
+      <Spinner />
+    </View>
   );
 }

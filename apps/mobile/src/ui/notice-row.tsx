@@ -16,7 +16,7 @@ export function NoticeRow({ message, children }: NoticeRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Column gap="md" style={[styles.row, { backgroundColor: colors.accentMuted }]}>
-      <Text aria-live="polite" variant="callout">
+      <Text accessibilityLiveRegion="polite" variant="callout">
         {message}
       </Text>
       {children}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { RadioGroup } from './radio-group';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radius, spacing } from './theme-tokens';
@@ -20,11 +21,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
-    >
+    <RadioGroup label={label} style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -46,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
           </Touchable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 

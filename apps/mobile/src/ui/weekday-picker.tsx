@@ -5,7 +5,7 @@ import { useFormatter } from '../i18n/language-provider';
 import { Row } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { radius } from './theme-tokens';
+import { radius, spacing } from './theme-tokens';
 import { Touchable } from './touchable';
 
 interface WeekdayPickerProps {
@@ -19,7 +19,7 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
   const { colors } = useTheme();
   const formatter = useFormatter();
   return (
-    <Row role="group" aria-label={label} gap="xs">
+    <Row collapsable={false} role="group" aria-label={label} gap="xs">
       {formatter.orderedWeekdays.map((weekday) => {
         const isSelected = weekdays.includes(weekday);
         const otherWeekdays = weekdays.filter((other) => other !== weekday);
@@ -29,6 +29,7 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
             role="checkbox"
             aria-label={formatter.formatWeekday(weekday)}
             aria-checked={isSelected}
+            hitSlop={spacing.xs / 2}
             onPress={() => onChange(isSelected ? otherWeekdays : [...weekdays, weekday].sort())}
             style={[
               styles.weekday,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../ui/field';
 import { HabitBadge } from '../../ui/habit-badge';
+import { RadioGroup } from '../../ui/radio-group';
 import { useTheme } from '../../ui/theme';
 import { radius, spacing } from '../../ui/theme-tokens';
 import { Touchable } from '../../ui/touchable';
@@ -52,9 +53,9 @@ export function AppearanceFields({ control }: { control: Control<HabitInput> }):
 function OptionGrid({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <Field label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
+      <RadioGroup label={label} style={styles.grid}>
         {children}
-      </View>
+      </RadioGroup>
     </Field>
   );
 }

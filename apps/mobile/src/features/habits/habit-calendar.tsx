@@ -42,7 +42,7 @@ export function HabitCalendar({
             onPress={() => setMonthOffset(monthOffset - 1)}
           />
           <Column fill>
-            <Text role="heading" aria-live="polite" variant="headline" align="center">
+            <Text role="heading" accessibilityLiveRegion="polite" variant="headline" align="center">
               {formatter.formatDate(month.start, 'monthAndYear')}
             </Text>
             {rate && (

@@ -1,13 +1,13 @@
 import { type Language, LANGUAGES } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { updateSettings } from '../../database/settings';
 import { useDatabase, useSettings } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
 import type { ScreenProps } from '../../navigation/routes';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { RadioRow } from '../../ui/list-row';
+import { RadioGroup } from '../../ui/radio-group';
 import { ScrollScreen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { LANGUAGE_NAMES } from './language-names';
@@ -25,7 +25,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactNo
 
   return (
     <ScrollScreen>
-      <View role="radiogroup" aria-label={t('settings.language')}>
+      <RadioGroup label={t('settings.language')}>
         <Section>
           {[null, ...LANGUAGES].map((language) => (
             <RadioRow
@@ -36,7 +36,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactNo
             />
           ))}
         </Section>
-      </View>
+      </RadioGroup>
     </ScrollScreen>
   );
 }
