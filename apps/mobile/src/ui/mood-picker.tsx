@@ -1,16 +1,19 @@
 import { MOOD_SCORES, type MoodScore } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../hooks/app-contexts';
-import { Column } from './layout';
+import { ChartLabel } from './chart-label';
 import { MoodFace } from './mood-face';
-import { Text } from './text';
+import { RadioGroup } from './radio-group';
+import { SpringScale } from './spring-scale';
 import { useTheme } from './theme';
-import { radius } from './theme-tokens';
+import { radius, spacing } from './theme-tokens';
 import { Touchable } from './touchable';
 
 const NARROW_WINDOW_WIDTH = 370;
+const SELECTED_FACE_SCALE = 1.1;
+const UNSELECTED_FACE_SCALE = 0.85;
 
 interface MoodPickerProps {
   label: string;
@@ -19,10 +22,8 @@ interface MoodPickerProps {
 }
 
 export function MoodPicker({ label, selectedScore, onSelect }: MoodPickerProps): ReactNode {
-  const { t } = useTranslation();
   const { haptics } = useServices();
-  const { colors } = useTheme();
-  const faceSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 42 : 52;
+  const unselectedScale = selectedScore === null ? 1 : UNSELECTED_FACE_SCALE;
 
   function selectScore(score: MoodScore): void {
     haptics.playSelection();
@@ -30,34 +31,59 @@ export function MoodPicker({ label, selectedScore, onSelect }: MoodPickerProps):
   }
 
   return (
-    <Column gap="xs">
-      <View role="radiogroup" aria-label={label} style={styles.faces}>
-        {MOOD_SCORES.map((score) => (
-          <Touchable
-            key={score}
-            role="radio"
-            aria-label={t(`mood.score.${score}`)}
-            aria-checked={score === selectedScore}
-            onPress={() => selectScore(score)}
-            style={[
-              styles.ring,
-              { borderColor: score === selectedScore ? colors.accent : colors.surface },
-            ]}
-          >
-            <MoodFace score={score} size={faceSize} />
-          </Touchable>
-        ))}
-      </View>
-      {selectedScore !== null && (
-        <Text variant="headline" color="accent" align="center">
-          {t(`mood.score.${selectedScore}`)}
-        </Text>
-      )}
-    </Column>
+    <RadioGroup label={label} style={styles.group}>
+      {MOOD_SCORES.map((score) => (
+        <MoodOption
+          key={score}
+          score={score}
+          isSelected={score === selectedScore}
+          faceScale={score === selectedScore ? SELECTED_FACE_SCALE : unselectedScale}
+          onPress={() => selectScore(score)}
+        />
+      ))}
+    </RadioGroup>
+  );
+}
+
+interface MoodOptionProps {
+  score: MoodScore;
+  isSelected: boolean;
+  faceScale: number;
+  onPress: () => void;
+}
+
+function MoodOption({ score, isSelected, faceScale, onPress }: MoodOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const faceSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 42 : 52;
+  const label = t(`mood.score.${score}`);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.option}
+    >
+      <SpringScale
+        scale={faceScale}
+        style={[styles.ring, { borderColor: isSelected ? colors.accent : colors.surface }]}
+      >
+        <MoodFace score={score} size={faceSize} />
+      </SpringScale>
+      <ChartLabel
+        numberOfLines={2}
+        style={isSelected && [styles.selectedLabel, { color: colors.accent }]}
+      >
+        {label}
+      </ChartLabel>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  faces: { flexDirection: 'row', justifyContent: 'space-between' },
-  ring: { padding: 1, borderWidth: 3, borderRadius: radius.full },
+  group: { flexDirection: 'row' },
+  option: { flex: 1, gap: spacing.xs },
+  ring: { alignSelf: 'center', padding: 1, borderWidth: 3, borderRadius: radius.full },
+  selectedLabel: { fontWeight: '600' },
 });

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { getTagLabel } from '../../i18n/tag-label';
 import { useAppNavigation } from '../../navigation/routes';
 import { Chip, ChipGroup } from '../../ui/chip';
@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
+import { EdgeFade } from './edge-fade';
 
 const COLLAPSED_TAG_COUNT = 8;
 
@@ -62,16 +63,19 @@ export function TagPicker({
 
   if (!isExpanded) {
     return (
-      <Row gap="xs">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ gap: spacing.sm }}
-        >
-          {offeredTags
-            .filter((tag, index) => index < COLLAPSED_TAG_COUNT || isSelected(tag))
-            .map(renderChip)}
-        </ScrollView>
+      <Row style={styles.collapsedRow}>
+        <Column fill>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.collapsedChips}
+          >
+            {offeredTags
+              .filter((tag, index) => index < COLLAPSED_TAG_COUNT || isSelected(tag))
+              .map(renderChip)}
+          </ScrollView>
+          <EdgeFade />
+        </Column>
         <IconButton
           icon={ChevronDown}
           label={t('today.allTags')}
@@ -83,11 +87,20 @@ export function TagPicker({
 
   return (
     <Column gap="sm">
-      {TAG_KINDS.map((kind) => (
+      {TAG_KINDS.map((kind, index) => (
         <Column key={kind}>
-          <Text role="heading" variant="caption" color="textSecondary">
-            {t(`tags.kind.${kind}`)}
-          </Text>
+          <Row style={styles.heading}>
+            <Text role="heading" variant="caption" color="textSecondary">
+              {t(`tags.kind.${kind}`)}
+            </Text>
+            {index === 0 && (
+              <IconButton
+                icon={ChevronUp}
+                label={t('today.fewerTags')}
+                onPress={() => setIsExpanded(false)}
+              />
+            )}
+          </Row>
           <ChipGroup>{offeredTags.filter((tag) => tag.kind === kind).map(renderChip)}</ChipGroup>
         </Column>
       ))}
@@ -104,13 +117,14 @@ export function TagPicker({
           label={t('tags.manageTags')}
           onPress={() => openTagScreen('TagList')}
         />
-        <Chip
-          role="button"
-          icon={ChevronUp}
-          label={t('today.fewerTags')}
-          onPress={() => setIsExpanded(false)}
-        />
       </ChipGroup>
     </Column>
   );
 }
+
+// The negative margins align the chevron, not its touch target, with the card's content.
+const styles = StyleSheet.create({
+  collapsedRow: { gap: 0, marginRight: -spacing.md },
+  collapsedChips: { gap: spacing.sm, paddingRight: spacing.xxl },
+  heading: { justifyContent: 'space-between', marginRight: -spacing.md },
+});
