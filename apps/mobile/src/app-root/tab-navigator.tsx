@@ -6,8 +6,11 @@ import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HabitsScreen } from '../features/habits/habits-screen';
 import type { TabParamList } from '../navigation/routes';
+import { ChartLabel } from '../ui/chart-label';
 import { Icon } from '../ui/icon';
 import { useTheme } from '../ui/theme';
 import {
@@ -19,6 +22,9 @@ import { RetryBoundary } from './retry-boundary';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+// The default height clips the labels at a large font scale.
+const TAB_BAR_HEIGHT = 58;
+
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Today: Sun,
   Habits: ListChecks,
@@ -29,6 +35,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <RetryBoundary>{children}</RetryBoundary>}
@@ -37,8 +44,11 @@ export function TabNavigator(): ReactNode {
         title: t(`app.tabs.${route.name}`),
         // The default label on iOS appends untranslated English text.
         tabBarAccessibilityLabel: t(`app.tabs.${route.name}`),
-        // The default line height of CJK fonts overflows the bar.
-        tabBarLabelStyle: { lineHeight: 12 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset },
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({ color, children }) => (
+          <ChartLabel style={[styles.label, { color }]}>{children}</ChartLabel>
+        ),
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarIcon: ({ focused }) => (
           <Icon
@@ -56,3 +66,7 @@ export function TabNavigator(): ReactNode {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+});

@@ -18,18 +18,20 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Column gap="md" style={styles.container}>
+    <Column gap="lg" style={styles.container}>
       <View style={[styles.badge, { backgroundColor: colors.accentMuted }]}>
         <Icon icon={icon} color="accent" size={32} />
       </View>
-      <Text role="heading" variant="headline" align="center">
-        {title}
-      </Text>
-      {message !== undefined && (
-        <Text variant="callout" color="textSecondary" align="center">
-          {message}
+      <Column gap="xs">
+        <Text role="heading" variant="headline" align="center">
+          {title}
         </Text>
-      )}
+        {message !== undefined && (
+          <Text variant="callout" color="textSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </Column>
       {children}
     </Column>
   );

@@ -10,7 +10,7 @@ import { spacing } from './theme-tokens';
 
 // A canvas per row is slow to mount, and one canvas for 40 rows can exceed the texture size limit.
 const ROWS_PER_CANVAS = 8;
-const ROW_GAP = 'lg';
+const ROW_GAP = 'xl';
 const MIN_AXIS_LIMIT = 1;
 const ROUNDED_END = { topRight: BAR_THICKNESS, bottomRight: BAR_THICKNESS };
 

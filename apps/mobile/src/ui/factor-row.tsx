@@ -39,13 +39,6 @@ export function FactorRow({ summary, onPress, onHeightChange }: FactorRowProps):
         <FactorBadge factor={factor} />
         <Column fill>
           <Text>{getFactorLabel(factor, t)}</Text>
-          {sameDay.moodGap === 0 ? (
-            <Text variant="caption" color="textSecondary">
-              {t('insights.patterns.noDifference')}
-            </Text>
-          ) : (
-            <EvidenceLabel level={sameDay.evidenceLevel} />
-          )}
         </Column>
         <Row gap="xs">
           <Text variant="headline" color={getEvidenceColor(sameDay.evidenceLevel)}>
@@ -55,6 +48,13 @@ export function FactorRow({ summary, onPress, onHeightChange }: FactorRowProps):
         </Row>
       </Row>
       <View style={styles.captions}>
+        {sameDay.moodGap === 0 ? (
+          <Text variant="caption" color="textSecondary">
+            {t('insights.patterns.noDifference')}
+          </Text>
+        ) : (
+          <EvidenceLabel level={sameDay.evidenceLevel} />
+        )}
         <Text variant="caption" color="textSecondary">
           {t('insights.patterns.dayCounts', {
             withCount: sameDay.withFactor.dayCount,
@@ -78,7 +78,7 @@ export function FactorRow({ summary, onPress, onHeightChange }: FactorRowProps):
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs },
+  row: { gap: spacing.sm },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -18,11 +18,7 @@ export function Section({ title, footnote, children }: SectionProps): ReactNode 
   const { colors } = useTheme();
   return (
     <Column gap="sm">
-      {title !== undefined && (
-        <Text role="heading" variant="callout" color="textSecondary" style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <SectionTitle title={title} />}
       <View style={[styles.group, { backgroundColor: colors.surface }]}>
         <View style={styles.rows}>
           {Children.map(
@@ -38,6 +34,14 @@ export function Section({ title, footnote, children }: SectionProps): ReactNode 
         </Text>
       )}
     </Column>
+  );
+}
+
+export function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="callout" color="textSecondary" style={styles.title}>
+      {title}
+    </Text>
   );
 }
 

@@ -28,7 +28,7 @@ const ICON_BY_KEY: Record<ChallengeKey, LucideIcon> = {
 };
 
 const COLOR_BY_STATE: Record<Challenge['state'], ColorToken> = {
-  idle: 'textSecondary',
+  idle: 'accent',
   active: 'accent',
   completed: 'success',
   abandoned: 'textSecondary',

@@ -43,7 +43,7 @@ export function DeleteAllScreen(): ReactNode {
         autoCorrect={false}
       />
       <Button
-        variant="destructive"
+        variant="destructivePrimary"
         label={t('dataTransfer.deleteAll.action')}
         disabled={!isDeleteConfirmation(confirmationText) || backup.isPending}
         isPending={deletion.isPending}

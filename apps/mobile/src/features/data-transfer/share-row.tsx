@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { Icon } from '../../ui/icon';
 import { ButtonRow } from '../../ui/list-row';
 import { type OutputFormat, useShareUserData } from './use-share-user-data';
 
@@ -12,5 +14,12 @@ interface ShareRowProps {
 
 export function ShareRow({ format, ...label }: ShareRowProps): ReactNode {
   const share = useShareUserData(format);
-  return <ButtonRow {...label} isPending={share.isPending} onPress={share.run} />;
+  return (
+    <ButtonRow
+      {...label}
+      trailing={<Icon icon={Share} size={20} />}
+      isPending={share.isPending}
+      onPress={share.run}
+    />
+  );
 }

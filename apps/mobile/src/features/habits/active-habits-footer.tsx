@@ -16,8 +16,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { ButtonRow } from '../../ui/list-row';
-import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
+import { Section, SectionTitle } from '../../ui/section';
 import { spacing } from '../../ui/theme-tokens';
 import { HabitLimitNotice } from './habit-limit-notice';
 import { createBlankHabitInput, listHabitSuggestions } from './habit-presets';
@@ -63,11 +62,7 @@ export function ActiveHabitsFooter({ habits, onAdd }: ActiveHabitsFooterProps): 
           onPress={() => navigation.navigate('Challenges')}
         />
       </Section>
-      {habits.length > activeCount && (
-        <Text role="heading" variant="headline">
-          {t('habits.archivedTitle')}
-        </Text>
-      )}
+      {habits.length > activeCount && <SectionTitle title={t('habits.archivedTitle')} />}
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 import { FREE_HABIT_LIMIT } from '@mood-habit-journal/domain';
+import InfinityIcon from 'lucide-react-native/icons/infinity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/routes';
@@ -10,12 +11,12 @@ import { Section } from '../../ui/section';
 export function HabitLimitNotice({ isExceeded }: { isExceeded: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const descriptionKey = isExceeded ? 'habits.limit.exceeded' : 'habits.limit.reached';
+  const footnoteKey = isExceeded ? 'habits.limit.exceeded' : 'habits.limit.reached';
   return (
-    <Section>
+    <Section footnote={t(footnoteKey, { limit: FREE_HABIT_LIMIT })}>
       <ButtonRow
+        icon={InfinityIcon}
         title={t('habits.limit.title')}
-        description={t(descriptionKey, { limit: FREE_HABIT_LIMIT })}
         trailing={<ProBadge />}
         onPress={() => navigation.navigate('Paywall', { feature: 'habits' })}
       />

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Card } from '../../ui/card';
 import { HabitBadge } from '../../ui/habit-badge';
 import { Column } from '../../ui/layout';
+import { SectionTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
 import type { HabitSuggestion } from './habit-presets';
@@ -21,9 +22,7 @@ export function SuggestionGrid(props: SuggestionListProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Column gap="sm">
-      <Text role="heading" variant="headline">
-        {t('habits.suggestionsTitle')}
-      </Text>
+      <SectionTitle title={t('habits.suggestionsTitle')} />
       <View style={styles.grid}>
         <SuggestionButtons {...props} flexBasis={MIN_GRID_COLUMN_WIDTH * fontScale} />
       </View>

@@ -1,8 +1,8 @@
 import type { InsightKind } from '@mood-habit-journal/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Compass from 'lucide-react-native/icons/compass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui/icon';
@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 const ICON_BY_KIND: Record<InsightKind, LucideIcon> = {
   first: Sparkles,
   weekly: CalendarRange,
-  coaching: Sprout,
+  coaching: Compass,
 };
 
 interface InsightCardHeaderProps {

@@ -1,9 +1,9 @@
 import { FREE_HABIT_LIMIT } from '@mood-habit-journal/domain';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Compass from 'lucide-react-native/icons/compass';
 import FileText from 'lucide-react-native/icons/file-text';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import { useTheme } from '../../ui/theme';
 import { radius, spacing } from '../../ui/theme-tokens';
 
 const BENEFITS = [
-  { feature: 'weekly', icon: Sparkles },
+  { feature: 'weekly', icon: CalendarRange },
   { feature: 'coaching', icon: Compass },
   { feature: 'habits', icon: InfinityIcon },
   { feature: 'report', icon: FileText },

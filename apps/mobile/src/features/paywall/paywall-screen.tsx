@@ -9,11 +9,11 @@ import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { ScrollScreen } from '../../ui/screen';
+import { SunriseIllustration } from '../../ui/sunrise-illustration';
 import { Text } from '../../ui/text';
 import { useShowToast } from '../../ui/toast';
 import { BenefitList } from './benefit-list';
 import { LegalLinks } from './legal-links';
-import { PaywallIllustration } from './paywall-illustration';
 import { PlanPicker } from './plan-picker';
 import { PurchaseButton } from './purchase-button';
 import { StoreUnreachableCard } from './store-unreachable-card';
@@ -52,7 +52,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const purchaseButton = selectedPlan && <PurchaseButton plan={selectedPlan} />;
   return (
     <ScrollScreen footer={plans ? purchaseButton : <LoadingState />}>
-      <PaywallIllustration />
+      <SunriseIllustration />
       <Text role="heading" variant="title">
         {t('paywall.title')}
       </Text>

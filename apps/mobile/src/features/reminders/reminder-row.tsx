@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +59,7 @@ export function ReminderRow({
           <IconButton icon={Check} label={t('app.done')} onPress={onEditEnd} />
         ) : (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             color="textSecondary"
             label={t('reminders.remove', { time: formattedTime })}
             onPress={onRemove}

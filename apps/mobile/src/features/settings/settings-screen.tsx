@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column } from '../../ui/layout';
 import { ScrollScreen } from '../../ui/screen';
 import { TabHeader } from '../../ui/tab-header';
 
@@ -9,7 +10,7 @@ export function SettingsScreen({ children }: { children: ReactNode }): ReactNode
   return (
     <ScrollScreen>
       <TabHeader title={t('app.tabs.Settings')} />
-      {children}
+      <Column gap="xl">{children}</Column>
     </ScrollScreen>
   );
 }

@@ -2,8 +2,8 @@ import type { MoodScore } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from '../../ui/theme';
-import { radius } from '../../ui/theme-tokens';
+import { useTheme } from './theme';
+import { radius } from './theme-tokens';
 
 const SUN_CENTER = { cx: 180, cy: 46 };
 const FACE_PATH = 'M163 41q5 6 10 0M187 41q5 6 10 0M170 53q10 10 20 0';
@@ -17,7 +17,7 @@ const HILLS: { score: MoodScore; path: string }[] = [
 ];
 
 /** The decorative drawing of the app icon, in the colors of the mood scale. */
-export function PaywallIllustration(): ReactNode {
+export function SunriseIllustration(): ReactNode {
   const { colors, moodColors } = useTheme();
   const { fill, glyph } = moodColors[5];
   return (
