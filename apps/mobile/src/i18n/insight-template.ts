@@ -3,6 +3,7 @@ import {
   type FactorStats,
   type Language,
   type LocalDate,
+  MINUTES_PER_HOUR,
   type PatternStats,
   SLEEP_MINUTES_THRESHOLD,
   STEP_COUNT_THRESHOLD,
@@ -10,7 +11,6 @@ import {
 import type { Locale } from './locale';
 import { selectDailyText } from './select-daily-text';
 
-const MINUTES_PER_HOUR = 60;
 const LANGUAGES_WITHOUT_SPACES: Language[] = ['ja', 'zh'];
 
 /** Returns the local equivalent of the server's text for `stats`. `date` selects a coaching variant. */

@@ -1,9 +1,13 @@
-import { INSIGHT_PATH, INSIGHT_TIMEOUT_MS, INSTALL_ID_HEADER } from '@mood-habit-journal/domain';
+import {
+  INSIGHT_PATH,
+  INSIGHT_TIMEOUT_MS,
+  INSTALL_ID_HEADER,
+  MS_PER_SECOND,
+} from '@mood-habit-journal/domain';
 import * as v from 'valibot';
 import type { InsightClient, InsightResult } from '../services/insight-client';
 
 const MAX_TEXT_LENGTH = 1000;
-const MS_PER_SECOND = 1000;
 
 const responseSchema = v.object({
   text: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_TEXT_LENGTH)),

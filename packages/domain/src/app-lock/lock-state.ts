@@ -1,5 +1,7 @@
+import { MS_PER_MINUTE } from '../local-date';
+
 /** The user can leave the phone from a share sheet, so its exemption from the lock expires. */
-const EXEMPTION_TIMEOUT_MS = 5 * 60_000;
+const EXEMPTION_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 export type LockState =
   | { status: 'unlocked' }

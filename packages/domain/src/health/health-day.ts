@@ -1,7 +1,7 @@
-import type { LocalDate } from '../local-date';
+import { type LocalDate, MINUTES_PER_HOUR } from '../local-date';
 
 export const STEP_COUNT_THRESHOLD = 8000;
-export const SLEEP_MINUTES_THRESHOLD = 7 * 60;
+export const SLEEP_MINUTES_THRESHOLD = 7 * MINUTES_PER_HOUR;
 
 /** A null measurement is unknown, not zero. */
 export interface HealthDay {

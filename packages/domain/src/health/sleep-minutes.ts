@@ -1,8 +1,7 @@
-import { addDays, type LocalDate, toLocalDate } from '../local-date';
+import { addDays, type LocalDate, MS_PER_HOUR, MS_PER_MINUTE, toLocalDate } from '../local-date';
 
-const MS_PER_MINUTE = 60_000;
 /** A longer gap between two samples starts a new session. */
-const MAX_SESSION_GAP_MS = 60 * MS_PER_MINUTE;
+const MAX_SESSION_GAP_MS = MS_PER_HOUR;
 const NIGHT_START_HOUR = 18;
 
 /** `start` and `end` are epoch milliseconds. */

@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 import * as v from 'valibot';
+import { MINUTES_PER_HOUR } from '../local-date';
 import { MOOD_SCORES } from '../mood';
 import { buildDate } from './date-cell';
 import { formatDaylioNote } from './daylio-note';
@@ -8,6 +9,7 @@ import { ImportError } from './import-error';
 import { DAYLIO_PAYLOAD_PATH } from './import-format';
 import type { SourceEntry, SourceRecords } from './imported-diary';
 import { normalizeName } from './record-name';
+import { DEFAULT_HOUR } from './time-cell';
 import { extractZipMembers, hasZipSignature } from './zip-archive';
 
 const optionalTextSchema = v.nullish(v.string(), '');
@@ -17,7 +19,7 @@ const entrySchema = v.object({
   /** 0 is January. */
   month: v.number(),
   day: v.number(),
-  hour: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(23)), 12),
+  hour: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(23)), DEFAULT_HOUR),
   minute: v.fallback(v.pipe(v.number(), v.minValue(0), v.maxValue(59)), 0),
   /** An id of `customMoods`, not a score. */
   mood: v.number(),
@@ -54,7 +56,7 @@ export function readDaylioBackup(bytes: Uint8Array): SourceRecords {
     return [
       {
         date,
-        minuteOfDay: entry.hour * 60 + entry.minute,
+        minuteOfDay: entry.hour * MINUTES_PER_HOUR + entry.minute,
         moodName: normalizeName(mood.custom_name),
         score,
         activityNames: entry.tags.flatMap((id) => tagNamesById.get(id) || []),

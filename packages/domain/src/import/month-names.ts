@@ -1,3 +1,5 @@
+import { MONTHS_PER_YEAR } from '../local-date';
+
 /** No month name of one of these locales means a different month in another. */
 const LOCALES = ['en', 'de', 'es', 'fr', 'pt', 'it', 'nl', 'pl', 'ru', 'sv', 'tr'];
 
@@ -23,7 +25,7 @@ function getMonthNames(): { name: string; month: number }[] {
   monthNamesCache ??= LOCALES.flatMap((locale) => {
     // With a day, the month takes the inflection that it has in a date ("7 września").
     const format = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'long' });
-    return Array.from({ length: 12 }, (_, monthIndex) => ({
+    return Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => ({
       name: listWords(format.format(new Date(2000, monthIndex, 15))).join(),
       month: monthIndex + 1,
     }));

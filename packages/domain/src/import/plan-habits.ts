@@ -14,6 +14,7 @@ import type { ImportChoices, ImportRecords } from './import-context';
 import { ImportError } from './import-error';
 import { type MatchedHabit, matchHabits } from './match-habits';
 import { planHabitLogs } from './plan-habit-logs';
+import { DEFAULT_HOUR } from './time-cell';
 
 /** Each day of a history can need a log, however few rows the file has. 27 habits over 100 years fit. */
 const MAX_HISTORY_DAY_COUNT = 1_000_000;
@@ -100,7 +101,7 @@ function buildHabit(
       ? { ...dailyInput, frequency: 'weekdays', weekdays }
       : dailyInput;
   return applyHabitInput(
-    createHabit(dailyInput, source.id, sort, toLocalInstant(range.start, 12)),
+    createHabit(dailyInput, source.id, sort, toLocalInstant(range.start, DEFAULT_HOUR)),
     { ...currentInput, archived: source.archived },
     range.end < today ? addDays(range.end, 1) : today,
   );

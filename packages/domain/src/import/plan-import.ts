@@ -1,4 +1,4 @@
-import { toLocalDate, toLocalInstant } from '../local-date';
+import { MINUTES_PER_HOUR, toLocalDate, toLocalInstant } from '../local-date';
 import type { MoodTag } from '../mood';
 import { removeExistingDates, removeFutureRecords } from './diary-dates';
 import { listHabitSources } from './habit-source';
@@ -6,9 +6,9 @@ import type { ImportChoices, ImportContext, ImportRecords } from './import-conte
 import type { ImportedDiary } from './imported-diary';
 import { matchActivities, type MatchedActivity } from './match-activities';
 import { planHabits } from './plan-habits';
+import { DEFAULT_HOUR } from './time-cell';
 
-/** The time of an entry whose file gives none. */
-const DEFAULT_MINUTE_OF_DAY = 12 * 60;
+const DEFAULT_MINUTE_OF_DAY = DEFAULT_HOUR * MINUTES_PER_HOUR;
 
 /**
  * Returns the records to write. All are new, with two exceptions: an existing habit whose
@@ -50,7 +50,7 @@ export function planImport(
       date,
       prompt: '',
       body,
-      createdAt: toLocalInstant(date, 0, DEFAULT_MINUTE_OF_DAY).getTime(),
+      createdAt: toLocalInstant(date, DEFAULT_HOUR).getTime(),
       updatedAt,
     })),
     ...planHabits(habitSources, choices.weekdaysByHabitId, existingRecords, today),

@@ -1,3 +1,8 @@
+import { MINUTES_PER_HOUR } from '../local-date';
+
+/** The local hour of a record whose file gives no time. */
+export const DEFAULT_HOUR = 12;
+
 const MORNING_MARKER = /a\.?\s?m|午前|上午|오전/i;
 const AFTERNOON_MARKER = /p\.?\s?m|午後|下午|오후/i;
 
@@ -10,7 +15,7 @@ export function parseTimeCell(cell: string): number | null {
   const hour = Number(match[1]);
   const minute = Number(match[2]);
   if (AFTERNOON_MARKER.test(cell)) {
-    return ((hour % 12) + 12) * 60 + minute;
+    return ((hour % 12) + 12) * MINUTES_PER_HOUR + minute;
   }
-  return (MORNING_MARKER.test(cell) ? hour % 12 : hour) * 60 + minute;
+  return (MORNING_MARKER.test(cell) ? hour % 12 : hour) * MINUTES_PER_HOUR + minute;
 }

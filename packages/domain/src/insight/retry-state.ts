@@ -1,8 +1,8 @@
-import { MS_PER_DAY } from '../local-date';
+import { MS_PER_DAY, MS_PER_HOUR } from '../local-date';
 import type { InsightStatus } from './insight';
 
 const INITIAL_BACKOFF_MS = 5_000;
-const MAX_BACKOFF_MS = 3_600_000;
+const MAX_BACKOFF_MS = MS_PER_HOUR;
 const BACKOFF_MULTIPLIER = 3;
 const MAX_RETRY_AFTER_MS = MS_PER_DAY;
 

@@ -2,11 +2,11 @@ import {
   addDays,
   countDaysBetween,
   createLocalDate,
-  DAYS_PER_WEEK,
   getDateParts,
   getWeekday,
   type LocalDate,
 } from './local-date';
+import { DAYS_PER_WEEK } from './time-units';
 
 /** Both bounds are inclusive. */
 export interface DateRange {

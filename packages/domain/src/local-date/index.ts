@@ -1,2 +1,3 @@
 export * from './date-range';
 export * from './local-date';
+export * from './time-units';

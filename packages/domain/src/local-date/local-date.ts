@@ -1,12 +1,11 @@
+import { MS_PER_DAY } from './time-units';
+
 /** A calendar day as `YYYY-MM-DD`, with no time zone. String order equals chronological order. */
 export type LocalDate = string;
 
 /** 0 is Sunday. */
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
-
-export const DAYS_PER_WEEK = 7;
-export const MS_PER_DAY = 86_400_000;
 
 const LOCAL_DATE_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 

@@ -1,9 +1,7 @@
 import { roundToTenth } from '../analysis';
 import { calculateMean } from '../analysis/score-summary';
-import { type DateRange, isInRange, type LocalDate } from '../local-date';
+import { type DateRange, isInRange, type LocalDate, MINUTES_PER_HOUR } from '../local-date';
 import type { UserRecords } from '../user-data';
-
-const MINUTES_PER_HOUR = 60;
 
 /** Mood and sleep (in hours) are rounded to one decimal place, and steps to an integer. */
 export interface MonthlyAverage {

@@ -8,7 +8,13 @@ import {
   summarizeFactors,
   summarizeScores,
 } from '../analysis';
-import { getMonthRange, getYearRange, isInRange, type LocalDate } from '../local-date';
+import {
+  getMonthRange,
+  getYearRange,
+  isInRange,
+  type LocalDate,
+  MONTHS_PER_YEAR,
+} from '../local-date';
 import {
   countTagUsage,
   mergeWithDefaultTags,
@@ -27,7 +33,6 @@ import {
   type QuarterGrowth,
 } from './quarter-growth';
 
-const MONTHS_PER_YEAR = 12;
 const TOP_TAG_COUNT = 5;
 
 export interface ReviewMonth {
