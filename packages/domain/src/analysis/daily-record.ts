@@ -7,13 +7,7 @@ import {
   listDates,
   type LocalDate,
 } from '../local-date';
-import {
-  countTagUsage,
-  mergeWithDefaultTags,
-  type MoodEntry,
-  type MoodTag,
-  sortTagsByUsage,
-} from '../mood';
+import { listTagUsage, type MoodEntry, type MoodTag } from '../mood';
 import type { UserRecords } from '../user-data';
 import { getHabitFactorId, getTagFactorId, SLEEP_FACTOR_ID, STEPS_FACTOR_ID } from './factor';
 import type { DatedScore } from './score-summary';
@@ -88,15 +82,12 @@ function setHealthFactors(records: DailyRecord[], healthDays: HealthDay[]): void
 }
 
 function setTagFactors(records: DailyRecord[], tags: MoodTag[], entries: MoodEntry[]): void {
-  const countsByKey = countTagUsage(entries);
-  const usedContextTags = mergeWithDefaultTags(tags).filter(
-    ({ key, kind }) => kind === 'context' && countsByKey.has(key),
-  );
+  const contextTagUsage = listTagUsage(tags, entries).filter(({ tag }) => tag.kind === 'context');
   const tagKeysByDate = new Map(entries.map((entry) => [entry.date, entry.tags]));
-  for (const { key } of sortTagsByUsage(usedContextTags, entries).slice(0, MAX_TAG_FACTOR_COUNT)) {
-    const factorId = getTagFactorId(key);
+  for (const { tag } of contextTagUsage.slice(0, MAX_TAG_FACTOR_COUNT)) {
+    const factorId = getTagFactorId(tag.key);
     for (const { date, factors } of records) {
-      factors[factorId] = tagKeysByDate.get(date)?.includes(key) ?? false;
+      factors[factorId] = tagKeysByDate.get(date)?.includes(tag.key) ?? false;
     }
   }
 }

@@ -2,3 +2,4 @@ export * from './editable-days';
 export * from './mood-entry';
 export * from './mood-tag';
 export * from './tag-input';
+export * from './tag-usage';

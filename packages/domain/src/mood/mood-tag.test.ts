@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildMoodTag } from '../../testing';
-import { isDefaultTagKey, mergeWithDefaultTags, sortTagsByUsage } from './mood-tag';
+import { isDefaultTagKey, mergeWithDefaultTags } from './mood-tag';
 
 describe('mergeWithDefaultTags', () => {
   it('replaces a default tag with its stored version', () => {
@@ -13,16 +13,6 @@ describe('mergeWithDefaultTags', () => {
 
   it('appends custom tags', () => {
     expect(mergeWithDefaultTags([buildMoodTag({ key: 'garden' })]).at(-1)?.key).toBe('garden');
-  });
-});
-
-describe('sortTagsByUsage', () => {
-  it('puts the most used tag first', () => {
-    const tags = ['a', 'b', 'c'].map((key) => buildMoodTag({ key }));
-
-    const sortedTags = sortTagsByUsage(tags, [{ tags: ['b', 'c'] }, { tags: ['c'] }]);
-
-    expect(sortedTags.map((tag) => tag.key)).toEqual(['c', 'b', 'a']);
   });
 });
 

@@ -1,5 +1,3 @@
-import type { MoodEntry } from './mood-entry';
-
 export const TAG_KINDS = ['feeling', 'context'] as const;
 export type TagKind = (typeof TAG_KINDS)[number];
 
@@ -55,19 +53,4 @@ export function mergeWithDefaultTags(storedTags: MoodTag[]): MoodTag[] {
   }));
   const tagsByKey = new Map([...defaultTags, ...storedTags].map((tag) => [tag.key, tag]));
   return [...tagsByKey.values()];
-}
-
-/** Returns the number of `entries` that have each tag key. */
-export function countTagUsage(entries: Pick<MoodEntry, 'tags'>[]): Map<string, number> {
-  const countsByKey = new Map<string, number>();
-  for (const key of entries.flatMap((entry) => entry.tags)) {
-    countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
-  }
-  return countsByKey;
-}
-
-/** Returns `tags` with the most used in `entries` first. Ties keep their order. */
-export function sortTagsByUsage(tags: MoodTag[], entries: Pick<MoodEntry, 'tags'>[]): MoodTag[] {
-  const countsByKey = countTagUsage(entries);
-  return [...tags].sort((a, b) => (countsByKey.get(b.key) ?? 0) - (countsByKey.get(a.key) ?? 0));
 }

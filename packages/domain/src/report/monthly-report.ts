@@ -7,14 +7,7 @@ import {
 import { calculateCompletionRate, type CompletionRate, type Habit } from '../habit';
 import type { Insight } from '../insight';
 import { type DateRange, getMonthRange, isInRange, type LocalDate } from '../local-date';
-import {
-  countTagUsage,
-  mergeWithDefaultTags,
-  MOOD_SCORES,
-  type MoodEntry,
-  type MoodScore,
-  type MoodTag,
-} from '../mood';
+import { listTagUsage, MOOD_SCORES, type MoodScore, type TagUsage } from '../mood';
 import type { UserRecords } from '../user-data';
 import { compareAverages, type MonthlyAverage } from './monthly-average';
 
@@ -39,7 +32,7 @@ export interface MonthlyReport {
   scoreCounts: { score: MoodScore; dayCount: number }[];
   weekdayMoods: WeekdayMood[];
   /** Most used first. */
-  topTags: { tag: MoodTag; dayCount: number }[];
+  topTags: TagUsage[];
   /** The habits that were scheduled in `month`, archived or not, ordered by `sort`. */
   habitRates: ReportHabitRate[];
   /** The first and weekly insights whose period overlaps `month`, oldest first. */
@@ -73,7 +66,7 @@ export function buildMonthlyReport(input: MonthlyReportInput, today: LocalDate):
       dayCount: entries.filter((entry) => entry.score === score).length,
     })),
     weekdayMoods: calculateWeekdayMoods(entries),
-    topTags: listTopTags(input.moodTags, entries),
+    topTags: listTagUsage(input.moodTags, entries).slice(0, MAX_REPORT_TAG_COUNT),
     habitRates: [...input.habits]
       .sort((a, b) => a.sort - b.sort)
       .flatMap((habit) => {
@@ -83,15 +76,6 @@ export function buildMonthlyReport(input: MonthlyReportInput, today: LocalDate):
       }),
     insights: selectInsights(input.insights, month),
   };
-}
-
-function listTopTags(storedTags: MoodTag[], entries: MoodEntry[]): MonthlyReport['topTags'] {
-  const countsByKey = countTagUsage(entries);
-  return mergeWithDefaultTags(storedTags)
-    .map((tag) => ({ tag, dayCount: countsByKey.get(tag.key) ?? 0 }))
-    .filter(({ dayCount }) => dayCount > 0)
-    .sort((a, b) => b.dayCount - a.dayCount)
-    .slice(0, MAX_REPORT_TAG_COUNT);
 }
 
 /** Coaching is left out: it is a suggestion for one day, and a month has up to 31 of them. */

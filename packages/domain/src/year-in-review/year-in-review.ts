@@ -15,13 +15,7 @@ import {
   type LocalDate,
   MONTHS_PER_YEAR,
 } from '../local-date';
-import {
-  countTagUsage,
-  mergeWithDefaultTags,
-  type MoodEntry,
-  type MoodTag,
-  sortTagsByUsage,
-} from '../mood';
+import { listTagUsage, type TagUsage } from '../mood';
 import {
   calculateLongestCheckInStreak,
   findLongestHabitStreak,
@@ -44,11 +38,6 @@ export interface ReviewMonth {
 
 interface BestMonth extends ScoreSummary {
   startDate: LocalDate;
-}
-
-export interface TagUsage {
-  tag: MoodTag;
-  dayCount: number;
 }
 
 export interface YearInReview {
@@ -89,7 +78,7 @@ export function buildYearInReview(input: AnalysisInput, year: number): YearInRev
     bestMonth: findBestMonth(months),
     longestCheckInStreak: calculateLongestCheckInStreak(records),
     longestHabitStreak: findLongestHabitStreak(input.habits, input.habitLogs, range),
-    topTags: listTopTags(input.moodTags, entries),
+    topTags: listTagUsage(input.moodTags, entries).slice(0, TOP_TAG_COUNT),
   };
 }
 
@@ -98,12 +87,4 @@ function findBestMonth(months: ReviewMonth[]): BestMonth | null {
     summary && summary.dayCount >= MIN_REVIEW_PERIOD_DAY_COUNT ? [{ startDate, ...summary }] : [],
   );
   return candidates.sort((a, b) => b.meanScore - a.meanScore)[0] ?? null;
-}
-
-function listTopTags(storedTags: MoodTag[], entries: MoodEntry[]): TagUsage[] {
-  const countsByKey = countTagUsage(entries);
-  return sortTagsByUsage(mergeWithDefaultTags(storedTags), entries)
-    .slice(0, TOP_TAG_COUNT)
-    .map((tag) => ({ tag, dayCount: countsByKey.get(tag.key) ?? 0 }))
-    .filter(({ dayCount }) => dayCount > 0);
 }
