@@ -8,5 +8,11 @@ export * from './mood-gap';
 export * from './mood-overview';
 export type { MoodTrend } from './mood-trend';
 export * from './round-to-tenth';
-export { type DatedScore, roundToScore, type ScoreSummary, summarizeScores } from './score-summary';
+export {
+  calculateMean,
+  type DatedScore,
+  roundToScore,
+  type ScoreSummary,
+  summarizeScores,
+} from './score-summary';
 export * from './weekday-mood';

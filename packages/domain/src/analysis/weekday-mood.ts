@@ -1,12 +1,11 @@
 import { DAYS_PER_WEEK, getWeekday, type Weekday, WEEKDAYS } from '../local-date';
+import { TIE_TOLERANCE } from './round-to-tenth';
 import { calculateMean, type DatedScore, listScores, type ScoreSummary } from './score-summary';
 
 const MIN_STABILITY_SCORE_COUNT = 3;
 
 /** With fewer scores per weekday, the lowest standard deviation is mostly chance. */
 const MIN_ESTABLISHED_SCORE_COUNT = 26;
-
-const TIE_TOLERANCE = 1e-9;
 
 export interface WeekdayMood extends ScoreSummary {
   weekday: Weekday;

@@ -1,4 +1,4 @@
-import type { DateRange } from '../local-date';
+import { type DateRange, findDateRange } from '../local-date';
 import type { UserRecords } from '../user-data';
 
 export interface RecordSummary {
@@ -13,12 +13,9 @@ export interface RecordSummary {
 export function summarizeRecords(records: UserRecords): RecordSummary {
   const { moodEntries, journalEntries, habits, habitLogs } = records;
   const doneLogs = habitLogs.filter((log) => log.done);
-  const dates = [...moodEntries, ...journalEntries, ...doneLogs].map((record) => record.date);
-  const sortedDates = [...new Set(dates)].sort();
-  const start = sortedDates.at(0);
-  const end = sortedDates.at(-1);
+
   return {
-    dateRange: start && end ? { start, end } : null,
+    dateRange: findDateRange([...moodEntries, ...journalEntries, ...doneLogs]),
     moodEntryCount: moodEntries.length,
     journalEntryCount: journalEntries.length,
     habitCount: habits.length,

@@ -1,3 +1,4 @@
+import { calculateMean } from '../analysis';
 import type { LocalDate } from '../local-date';
 import { MOOD_SCORES, type TagKind } from '../mood';
 import { groupBy } from './group-by';
@@ -17,7 +18,7 @@ export function combineEntries(
   const activitiesBySpelling = indexActivities(entries);
   const moodEntries = groupByDate(entries).flatMap(([date, dayEntries]): ImportedMoodEntry[] => {
     const scores = dayEntries.flatMap((entry) => entry.score ?? []);
-    const roundedMean = Math.round(scores.reduce((sum, score) => sum + score, 0) / scores.length);
+    const roundedMean = Math.round(calculateMean(scores));
     const score = MOOD_SCORES.find((candidate) => candidate === roundedMean);
     if (!score) {
       return [];

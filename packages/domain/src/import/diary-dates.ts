@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '../local-date';
+import type { LocalDate } from '../local-date';
 import type { ImportedDiary } from './imported-diary';
 
 interface DatedRecord {
@@ -7,18 +7,6 @@ interface DatedRecord {
 
 export function listDatedRecords(diary: ImportedDiary): DatedRecord[] {
   return [...diary.moodEntries, ...diary.journalEntries, ...diary.habitLogs];
-}
-
-/** Returns null if `records` is empty. */
-export function findDateRange(records: DatedRecord[]): DateRange | null {
-  const dates = records.map(({ date }) => date);
-  if (dates.length === 0) {
-    return null;
-  }
-  return {
-    start: dates.reduce((a, b) => (a < b ? a : b)),
-    end: dates.reduce((a, b) => (a > b ? a : b)),
-  };
 }
 
 export function removeFutureRecords(diary: ImportedDiary, today: LocalDate): ImportedDiary {

@@ -1,6 +1,12 @@
 import type { HabitLog } from '../habit';
-import { DAYS_PER_WEEK, getWeekday, type LocalDate, type Weekday, WEEKDAYS } from '../local-date';
-import { findDateRange } from './diary-dates';
+import {
+  DAYS_PER_WEEK,
+  findDateRange,
+  getWeekday,
+  type LocalDate,
+  type Weekday,
+  WEEKDAYS,
+} from '../local-date';
 import { groupBy } from './group-by';
 import type { ImportedDiary, ImportedHabit, ImportedMoodEntry } from './imported-diary';
 import type { MatchedActivity } from './match-activities';

@@ -4,11 +4,11 @@ import {
   countDaysBetween,
   type DateRange,
   DAYS_PER_WEEK,
+  findDateRange,
   type LocalDate,
   toLocalInstant,
   type Weekday,
 } from '../local-date';
-import { findDateRange } from './diary-dates';
 import { type HabitSource, suggestWeekdays } from './habit-source';
 import type { ImportChoices, ImportRecords } from './import-context';
 import { ImportError } from './import-error';

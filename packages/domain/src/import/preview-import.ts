@@ -1,12 +1,7 @@
 import type { RecordSummary } from '../backup';
 import { FREE_HABIT_LIMIT } from '../habit';
-import { toLocalDate, type Weekday } from '../local-date';
-import {
-  findDateRange,
-  listDatedRecords,
-  removeExistingDates,
-  removeFutureRecords,
-} from './diary-dates';
+import { findDateRange, toLocalDate, type Weekday } from '../local-date';
+import { listDatedRecords, removeExistingDates, removeFutureRecords } from './diary-dates';
 import { isDailyHabit, listHabitSources, suggestWeekdays } from './habit-source';
 import type { ImportChoices, ImportContext } from './import-context';
 import type { ImportedDiary, ImportedHabit, OmissionCounts } from './imported-diary';

@@ -57,3 +57,15 @@ export function getMonthRange(date: LocalDate, monthOffset = 0): DateRange {
 export function getYearRange(year: number): DateRange {
   return { start: createLocalDate(year, 1, 1), end: createLocalDate(year, 12, 31) };
 }
+
+/** Returns the range from the earliest to the latest of `records`, or null if there are none. */
+export function findDateRange(records: { date: LocalDate }[]): DateRange | null {
+  const dates = records.map(({ date }) => date);
+  if (dates.length === 0) {
+    return null;
+  }
+  return {
+    start: dates.reduce((a, b) => (a < b ? a : b)),
+    end: dates.reduce((a, b) => (a > b ? a : b)),
+  };
+}

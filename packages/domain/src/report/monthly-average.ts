@@ -1,5 +1,4 @@
-import { roundToTenth } from '../analysis';
-import { calculateMean } from '../analysis/score-summary';
+import { calculateMean, roundToTenth } from '../analysis';
 import { type DateRange, isInRange, type LocalDate, MINUTES_PER_HOUR } from '../local-date';
 import type { UserRecords } from '../user-data';
 
