@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { BackupError } from './backup-error';
-import { checkBackupSize, parseBackup } from './parse-backup';
+import { assertBackupSize, parseBackup } from './parse-backup';
 
 const FIXTURE_BYTES = readFileSync(new URL('fixtures/backup-v1.json', import.meta.url));
 const FIXTURE_TEXT = FIXTURE_BYTES.toString();
@@ -191,12 +191,12 @@ describe('parseBackup', () => {
   });
 });
 
-describe('checkBackupSize', () => {
+describe('assertBackupSize', () => {
   it('accepts 100 MB', () => {
-    expect(() => checkBackupSize(104_857_600)).not.toThrow();
+    expect(() => assertBackupSize(104_857_600)).not.toThrow();
   });
 
   it('rejects one byte over 100 MB', () => {
-    expect(() => checkBackupSize(104_857_601)).toThrow('tooLarge');
+    expect(() => assertBackupSize(104_857_601)).toThrow('tooLarge');
   });
 });

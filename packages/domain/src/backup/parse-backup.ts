@@ -2,8 +2,8 @@ import * as v from 'valibot';
 import { isImportFile } from '../import';
 import type { Settings } from '../settings';
 import type { UserData } from '../user-data';
+import { assertIntegrity } from './assert-integrity';
 import { BackupError } from './backup-error';
-import { checkIntegrity } from './check-integrity';
 import { parseJsonFile } from './parse-json-file';
 import { BACKUP_SCHEMA_VERSION } from './serialize-backup';
 import {
@@ -28,7 +28,7 @@ const documentSchema = v.looseObject({
 type BackupDocument = v.InferOutput<typeof documentSchema>;
 
 /** Throws a `BackupError` if a file of `sizeBytes` must not be read. */
-export function checkBackupSize(sizeBytes: number): void {
+export function assertBackupSize(sizeBytes: number): void {
   if (sizeBytes > MAX_BACKUP_SIZE_MB * BYTES_PER_MB) {
     throw new BackupError({ code: 'tooLarge', sizeBytes });
   }
@@ -51,7 +51,7 @@ export function parseBackup(bytes: Uint8Array): UserData {
     healthDays: parseRows(document, healthDayTable),
     settings: parseSettings(document),
   };
-  checkIntegrity(userData);
+  assertIntegrity(userData);
   return userData;
 }
 
@@ -66,7 +66,7 @@ function parseDocument(bytes: Uint8Array): BackupDocument {
   return json;
 }
 
-function parseRows<TRecord>(document: BackupDocument, table: BackupTable<TRecord>): TRecord[] {
+function parseRows<Entity>(document: BackupDocument, table: BackupTable<Entity>): Entity[] {
   const rows = document[table.name];
   // A missing table is an error, not an empty one: restoring it would delete the user's records.
   if (!Array.isArray(rows)) {

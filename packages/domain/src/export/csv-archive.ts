@@ -38,9 +38,9 @@ export function createCsvArchive(
   return zipSync(files, { level: 0, mtime: now });
 }
 
-function createTableFile<TRecord>(
-  { name, columnNames, toRow }: BackupTable<TRecord>,
-  records: TRecord[],
+function createTableFile<Entity>(
+  { name, columnNames, toRow }: BackupTable<Entity>,
+  records: Entity[],
 ): Record<string, Uint8Array> {
   const rows = records.map(toRow).map((row) => columnNames.map((columnName) => row[columnName]));
   return { [`${name}.csv`]: strToU8(serializeCsv(columnNames, rows)) };

@@ -48,8 +48,8 @@ function getHabitCell(habit: Habit, date: LocalDate, log: HabitLog | undefined):
   return getHabitDayStatus(habit, date, log) === 'missed' ? 0 : null;
 }
 
-function indexByDate<TRecord extends { date: LocalDate }>(
-  records: TRecord[],
-): Map<LocalDate, TRecord> {
+function indexByDate<Entity extends { date: LocalDate }>(
+  records: Entity[],
+): Map<LocalDate, Entity> {
   return new Map(records.map((record) => [record.date, record]));
 }

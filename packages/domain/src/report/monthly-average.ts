@@ -17,10 +17,10 @@ export function compareAverages(
   month: DateRange,
   previousMonth: DateRange,
 ): MonthlyAverage[] {
-  function compareMetric<TRecord extends { date: LocalDate }>(
+  function compareMetric<Entity extends { date: LocalDate }>(
     metric: MonthlyAverage['metric'],
-    records: TRecord[],
-    getValue: (record: TRecord) => number | null,
+    records: Entity[],
+    getValue: (record: Entity) => number | null,
   ): MonthlyAverage {
     const roundValue = metric === 'steps' ? roundToInteger : roundToTenth;
     const mean = calculateRangeMean(records, getValue, month);
@@ -42,9 +42,9 @@ export function compareAverages(
   ].filter(({ mean, previousMean }) => mean !== null || previousMean !== null);
 }
 
-function calculateRangeMean<TRecord extends { date: LocalDate }>(
-  records: TRecord[],
-  getValue: (record: TRecord) => number | null,
+function calculateRangeMean<Entity extends { date: LocalDate }>(
+  records: Entity[],
+  getValue: (record: Entity) => number | null,
   range: DateRange,
 ): number | null {
   const values = records

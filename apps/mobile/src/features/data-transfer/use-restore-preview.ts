@@ -1,7 +1,7 @@
 import {
+  assertBackupSize,
   BackupError,
   type BackupFailure,
-  checkBackupSize,
   parseBackup,
   type RecordSummary,
   summarizeRecords,
@@ -52,7 +52,7 @@ async function loadPreview(
   documentService: DocumentService,
   document: PickedDocument,
 ): Promise<RestorePreview> {
-  checkBackupSize(document.sizeBytes);
+  assertBackupSize(document.sizeBytes);
   const backup = parseBackup(await documentService.readDocument(document));
   const currentSummary = await fetchRecordSummary(database);
   const hasRecords = currentSummary.dateRange !== null || currentSummary.habitCount > 0;

@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import { type Challenge, CHALLENGE_KEYS, CHALLENGE_STATES } from '../../challenge';
-import { countSchema, defineTable, localDateSchema } from './backup-table';
+import { defineBackupTable, localDateSchema, nonNegativeNumberSchema } from './backup-table';
 
-export const challengeTable = defineTable({
+export const challengeTable = defineBackupTable({
   name: 'challenges',
   columns: {
     key: v.picklist(CHALLENGE_KEYS),
     started_on: v.nullable(localDateSchema),
-    target_days: v.pipe(countSchema, v.minValue(1)),
-    progress: countSchema,
+    target_days: v.pipe(nonNegativeNumberSchema, v.minValue(1)),
+    progress: nonNegativeNumberSchema,
     state: v.picklist(CHALLENGE_STATES),
   },
   toRow: (challenge: Challenge) => ({

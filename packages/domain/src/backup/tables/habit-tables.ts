@@ -7,7 +7,7 @@ import {
   type HabitLog,
 } from '../../habit';
 import { WEEKDAYS } from '../../local-date';
-import { defineTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
+import { defineBackupTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
 
 const weekdaysSchema = v.pipe(
   v.array(v.picklist(WEEKDAYS)),
@@ -15,7 +15,7 @@ const weekdaysSchema = v.pipe(
 );
 const schedulePeriodSchema = v.object({ start: localDateSchema, weekdays: weekdaysSchema });
 
-export const habitTable = defineTable({
+export const habitTable = defineBackupTable({
   name: 'habits',
   columns: {
     id: idSchema,
@@ -59,7 +59,7 @@ export const habitTable = defineTable({
   }),
 });
 
-export const habitLogTable = defineTable({
+export const habitLogTable = defineBackupTable({
   name: 'habit_logs',
   columns: { habit_id: v.string(), date: localDateSchema, done: v.boolean(), skipped: v.boolean() },
   toRow: ({ habitId, date, done, skipped }: HabitLog) => ({

@@ -1,13 +1,18 @@
 import * as v from 'valibot';
 import type { HealthDay } from '../../health';
-import { countSchema, defineTable, localDateSchema, timestampSchema } from './backup-table';
+import {
+  defineBackupTable,
+  localDateSchema,
+  nonNegativeNumberSchema,
+  timestampSchema,
+} from './backup-table';
 
-export const healthDayTable = defineTable({
+export const healthDayTable = defineBackupTable({
   name: 'health_days',
   columns: {
     date: localDateSchema,
-    steps: v.nullable(countSchema),
-    sleep_minutes: v.nullable(countSchema),
+    steps: v.nullable(nonNegativeNumberSchema),
+    sleep_minutes: v.nullable(nonNegativeNumberSchema),
     synced_at: timestampSchema,
   },
   toRow: (day: HealthDay) => ({

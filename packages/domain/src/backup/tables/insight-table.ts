@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { type Insight, INSIGHT_KINDS, INSIGHT_STATUSES } from '../../insight';
 import { LANGUAGES } from '../../settings';
-import { defineTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
+import { defineBackupTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
 
-export const insightTable = defineTable({
+export const insightTable = defineBackupTable({
   name: 'insights',
   columns: {
     id: idSchema,

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { JournalEntry } from '../../journal';
-import { defineTable, localDateSchema, timestampSchema } from './backup-table';
+import { defineBackupTable, localDateSchema, timestampSchema } from './backup-table';
 
-export const journalEntryTable = defineTable({
+export const journalEntryTable = defineBackupTable({
   name: 'journal_entries',
   columns: {
     date: localDateSchema,

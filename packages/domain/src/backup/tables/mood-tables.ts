@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { DEFAULT_TAG_KEYS, MOOD_SCORES, type MoodEntry, type MoodTag, TAG_KINDS } from '../../mood';
-import { defineTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
+import { defineBackupTable, idSchema, localDateSchema, timestampSchema } from './backup-table';
 
-export const moodEntryTable = defineTable({
+export const moodEntryTable = defineBackupTable({
   name: 'mood_entries',
   columns: {
     date: localDateSchema,
@@ -27,7 +27,7 @@ export const moodEntryTable = defineTable({
   }),
 });
 
-export const moodTagTable = defineTable({
+export const moodTagTable = defineBackupTable({
   name: 'mood_tags',
   columns: {
     key: idSchema,

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { LANGUAGES, type Settings, THEME_PREFERENCES } from '../../settings';
-import { defineTable } from './backup-table';
+import { defineBackupTable } from './backup-table';
 
-export const settingsTable = defineTable({
+export const settingsTable = defineBackupTable({
   name: 'settings',
   columns: {
     language: v.nullable(v.picklist(LANGUAGES)),

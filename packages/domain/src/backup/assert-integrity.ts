@@ -5,22 +5,22 @@ import { BackupError } from './backup-error';
 import type { BackupTableName } from './tables';
 
 /** Throws a `BackupError` if `records` violate a unique or foreign key. */
-export function checkIntegrity(records: UserRecords): void {
+export function assertIntegrity(records: UserRecords): void {
   const habitIds = records.habits.map((habit) => habit.id);
-  checkUniqueIds('habits', records.habits, (habit) => habit.id);
-  checkUniqueIds('mood_tags', records.moodTags, (tag) => tag.key);
-  checkUniqueIds('insights', records.insights, (insight) => insight.id);
-  checkUniqueIds('challenges', records.challenges, (challenge) => challenge.key);
-  checkUniqueDates('mood_entries', records.moodEntries);
-  checkUniqueDates('journal_entries', records.journalEntries);
-  checkUniqueDates('health_days', records.healthDays);
-  checkHabitLogs(records.habitLogs, habitIds);
+  assertUniqueIds('habits', records.habits, (habit) => habit.id);
+  assertUniqueIds('mood_tags', records.moodTags, (tag) => tag.key);
+  assertUniqueIds('insights', records.insights, (insight) => insight.id);
+  assertUniqueIds('challenges', records.challenges, (challenge) => challenge.key);
+  assertUniqueDates('mood_entries', records.moodEntries);
+  assertUniqueDates('journal_entries', records.journalEntries);
+  assertUniqueDates('health_days', records.healthDays);
+  assertHabitLogKeys(records.habitLogs, habitIds);
 }
 
-function checkUniqueIds<TRecord>(
+function assertUniqueIds<Entity>(
   table: BackupTableName,
-  records: TRecord[],
-  getId: (record: TRecord) => string,
+  records: Entity[],
+  getId: (record: Entity) => string,
 ): void {
   const seenIds = new Set<string>();
   records.map(getId).forEach((id, index) => {
@@ -31,12 +31,12 @@ function checkUniqueIds<TRecord>(
   });
 }
 
-function checkUniqueDates(table: BackupTableName, records: { date: LocalDate }[]): void {
+function assertUniqueDates(table: BackupTableName, records: { date: LocalDate }[]): void {
   const seenDates = new Set<LocalDate>();
   records.forEach(({ date }, index) => addUniqueDate(seenDates, date, table, index + 1));
 }
 
-function checkHabitLogs(logs: HabitLog[], habitIds: string[]): void {
+function assertHabitLogKeys(logs: HabitLog[], habitIds: string[]): void {
   const seenDatesByHabitId = new Map(habitIds.map((id) => [id, new Set<LocalDate>()]));
   logs.forEach(({ habitId, date }, index) => {
     const seenDates = seenDatesByHabitId.get(habitId);
