@@ -59,7 +59,7 @@ export function readDaylioBackup(bytes: Uint8Array): SourceRecords {
         minuteOfDay: entry.hour * MINUTES_PER_HOUR + entry.minute,
         moodName: normalizeName(mood.custom_name),
         score,
-        activityNames: entry.tags.flatMap((id) => tagNamesById.get(id) || []),
+        activityNames: entry.tags.map((id) => tagNamesById.get(id) ?? '').filter(Boolean),
         feelingNames: [],
         note: formatDaylioNote(entry.note_title, entry.note),
       },
@@ -80,7 +80,7 @@ export function readDaylioBackup(bytes: Uint8Array): SourceRecords {
 /** Returns the JSON text of a backup archive, or of its bare base64 payload. */
 function decodePayload(bytes: Uint8Array): string {
   const members = hasZipSignature(bytes) ? extractZipMembers(bytes, [DAYLIO_PAYLOAD_PATH]) : {};
-  const [payloadBytes = bytes] = Object.values(members);
+  const payloadBytes = Object.values(members)[0] ?? bytes;
   try {
     return decodeUtf8(toByteArray(decodeUtf8(payloadBytes).replace(/\s+/g, '')));
   } catch (cause) {
