@@ -1,14 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { buildDaylioCsv } from '../../testing/import-files';
+import { readImportFixture } from '../../testing/import-fixtures';
 import { parseImportFile } from './parse-import-file';
 
 const parseText = (text) => parseImportFile(strToU8(text));
 
 describe('a re-saved Daylio CSV', () => {
-  const text = readFileSync(new URL('fixtures/daylio.csv', import.meta.url), 'utf8').slice(1);
+  const text = readImportFixture('daylio.csv').toString().slice(1);
   const cellRows = Papa.parse(text).data;
 
   it.each([

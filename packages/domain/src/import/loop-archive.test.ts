@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { buildLoopArchive, buildZip } from '../../testing/import-files';
+import { readImportFixture } from '../../testing/import-fixtures';
 import { parseImportFile } from './parse-import-file';
 
 const LEGACY_HABITS = 'Position,Name,Description,NumRepetitions,Interval\n001,Row,,3,7\n';
@@ -8,7 +8,7 @@ const LEGACY_HABITS = 'Position,Name,Description,NumRepetitions,Interval\n001,Ro
 const listDoneFlags = (bytes) => parseImportFile(bytes).habitLogs.map(({ done }) => done);
 
 describe('the Loop fixture', () => {
-  const diary = parseImportFile(readFileSync(new URL('fixtures/loop.zip', import.meta.url)));
+  const diary = parseImportFile(readImportFixture('loop.zip'));
 
   it('gives each habit with its frequency', () => {
     expect(diary.habits).toMatchObject([

@@ -1,19 +1,17 @@
-import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { buildUserData } from '../../testing';
 import {
   buildImportContext,
   DEFAULT_IMPORT_CHOICES,
   EMPTY_IMPORT_RECORDS,
 } from '../../testing/import-context';
+import { IMPORT_FIXTURE_NAMES, readImportFixture } from '../../testing/import-fixtures';
 import { parseBackup, serializeBackup } from '../backup';
-import { DEFAULT_SETTINGS } from '../settings';
 import { ImportError } from './import-error';
 import { parseImportFile } from './parse-import-file';
 import { planImport } from './plan-import';
-
-const readFixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 
 const insertions = fc.oneof(
   fc.uint8Array({ maxLength: 2 }),
@@ -38,14 +36,16 @@ function mutateBytes(bytes) {
 }
 
 function mutateLoopMember(path) {
-  const members = unzipSync(readFixture('loop.zip'));
+  const members = unzipSync(readImportFixture('loop.zip'));
   return mutateBytes(members[path]).map((bytes) =>
     zipSync({ ...members, [path]: bytes }, { level: 0 }),
   );
 }
 
 function mutateDaylioPayload() {
-  const base64 = Buffer.from(unzipSync(readFixture('backup.daylio'))['backup.daylio']).toString();
+  const base64 = Buffer.from(
+    unzipSync(readImportFixture('backup.daylio'))['backup.daylio'],
+  ).toString();
   return mutateBytes(Buffer.from(base64, 'base64')).map((bytes) =>
     zipSync({ 'backup.daylio': Buffer.from(Buffer.from(bytes).toString('base64')) }, { level: 0 }),
   );
@@ -65,21 +65,11 @@ function planFile(bytes) {
 
 /** `parseBackup` validates every record. */
 function roundTripBackup(records) {
-  const userData = {
-    ...records,
-    insights: [],
-    challenges: [],
-    healthDays: [],
-    settings: DEFAULT_SETTINGS,
-  };
-  return parseBackup(Buffer.from(serializeBackup(userData, new Date(0))));
+  return parseBackup(Buffer.from(serializeBackup(buildUserData(records), new Date(0))));
 }
 
 it.each([
-  ...['daylio.csv', 'backup.daylio', 'pixy.json', 'pixy.csv', 'loop.zip'].map((name) => [
-    name,
-    mutateBytes(readFixture(name)),
-  ]),
+  ...IMPORT_FIXTURE_NAMES.map((name) => [name, mutateBytes(readImportFixture(name))]),
   ['Daylio payload', mutateDaylioPayload()],
   ['Habits.csv', mutateLoopMember('Habits.csv')],
   ['Checkmarks.csv', mutateLoopMember('001 Floss/Checkmarks.csv')],

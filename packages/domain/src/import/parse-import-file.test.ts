@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { buildDaylioCsv, buildZip } from '../../testing/import-files';
+import { readImportFixture } from '../../testing/import-fixtures';
 import { isImportFile } from './import-format';
 import { parseImportFile } from './parse-import-file';
-
-const readFixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 
 function buildZipWithDeclaredSize(byteCount) {
   const bytes = Buffer.from(buildZip({ 'backup.daylio': 'eyJ' }));
@@ -22,7 +20,7 @@ describe.each([
   ['pixy.json', 'pixyJson'],
   ['pixy.csv', 'pixyCsv'],
 ])('the diary in %s', (fixtureName, expectedFormat) => {
-  const bytes = readFixture(fixtureName);
+  const bytes = readImportFixture(fixtureName);
 
   it('is an import file', () => {
     expect(isImportFile(bytes)).toBe(true);
@@ -139,9 +137,13 @@ describe('errors', () => {
     ['UTF-16 JSON', Buffer.from('\ufeff{"items":[]}', 'utf16le'), 'notUtf8'],
     ['Latin-1 text', Buffer.from('full_date,mood\n2025-06-02,müde', 'latin1'), 'notUtf8'],
     ['a CSV without rows', buildDaylioCsv([]), 'noEntries'],
-    ['a CSV truncated in a quoted cell', readFixture('daylio.csv').subarray(0, -3), 'damagedFile'],
-    ['a truncated JSON file', readFixture('pixy.json').subarray(0, -3), 'damagedFile'],
-    ['a truncated zip archive', readFixture('loop.zip').subarray(0, -30), 'damagedFile'],
+    [
+      'a CSV truncated in a quoted cell',
+      readImportFixture('daylio.csv').subarray(0, -3),
+      'damagedFile',
+    ],
+    ['a truncated JSON file', readImportFixture('pixy.json').subarray(0, -3), 'damagedFile'],
+    ['a truncated zip archive', readImportFixture('loop.zip').subarray(0, -30), 'damagedFile'],
     ['a backup payload that is not base64', buildZip({ 'backup.daylio': 'eyJ' }), 'damagedFile'],
     ['a file over 100 MB', new Uint8Array(100_000_001), 'tooLarge'],
     ['an archive that unzips to over 100 MB', buildZipWithDeclaredSize(100_000_001), 'tooLarge'],

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { buildJournalEntry, buildMoodEntry, buildMoodTag } from '../../testing';
 import {
@@ -7,6 +6,7 @@ import {
   EMPTY_IMPORT_RECORDS,
 } from '../../testing/import-context';
 import { buildDaylioCsv } from '../../testing/import-files';
+import { IMPORT_FIXTURE_NAMES, readImportFixture } from '../../testing/import-fixtures';
 import { parseImportFile } from './parse-import-file';
 import { planImport } from './plan-import';
 
@@ -52,10 +52,10 @@ describe('planImport', () => {
     expect(planRows(rows).moodEntries[1].noteTime).toBe(new Date(2025, 5, 3, 20, 15).getTime());
   });
 
-  it.each(['daylio.csv', 'backup.daylio', 'pixy.json', 'pixy.csv', 'loop.zip'])(
+  it.each(IMPORT_FIXTURE_NAMES)(
     'plans nothing for a second import of %s on a later day',
     (name) => {
-      const diary = parseImportFile(readFileSync(new URL(`fixtures/${name}`, import.meta.url)));
+      const diary = parseImportFile(readImportFixture(name));
       const records = planImport(diary, DEFAULT_IMPORT_CHOICES, buildImportContext());
 
       const plan = planImport(

@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { buildHabit, buildUserData } from '../../testing';
-import { draftCoaching } from './coaching';
 import {
-  buildEntries,
-  buildLogs,
   buildTenWeeks,
   getContent,
   getStats,
-} from './test/insight-builders';
+  parseHabitLogs,
+  parseMoodEntries,
+} from '../../testing/insight-builders';
+import { draftCoaching } from './coaching';
 
 const PERIOD_START = '2027-01-04';
 const MONDAY = '2027-01-11';
@@ -15,8 +15,8 @@ const MONDAY = '2027-01-11';
 function buildWeek(scores: string, marks: string, habits = [buildHabit()]) {
   return buildUserData({
     habits,
-    moodEntries: buildEntries(PERIOD_START, scores),
-    habitLogs: buildLogs(PERIOD_START, marks),
+    moodEntries: parseMoodEntries(PERIOD_START, scores),
+    habitLogs: parseHabitLogs(PERIOD_START, marks),
   });
 }
 

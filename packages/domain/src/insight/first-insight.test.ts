@@ -1,34 +1,34 @@
 import { describe, expect, it } from 'vitest';
 import { buildHabit, buildMoodTag, buildUserData } from '../../testing';
-import { listDates } from '../local-date';
-import { draftFirstInsight, getFirstInsightPeriod, isFirstInsightFixed } from './first-insight';
 import {
-  buildEntries,
   buildInsight,
-  buildLogs,
   buildTenWeeks,
   getContent,
   getStats,
-} from './test/insight-builders';
+  parseHabitLogs,
+  parseMoodEntries,
+} from '../../testing/insight-builders';
+import { listDates } from '../local-date';
+import { draftFirstInsight, getFirstInsightPeriod, isFirstInsightFixed } from './first-insight';
 
 const WEEK = { start: '2027-01-04', end: '2027-01-10' };
 
 function buildRunWeek(scores: string, marks: string, habit = buildHabit()) {
   return buildUserData({
     habits: [habit],
-    moodEntries: buildEntries(WEEK.start, scores),
-    habitLogs: buildLogs(WEEK.start, marks),
+    moodEntries: parseMoodEntries(WEEK.start, scores),
+    habitLogs: parseHabitLogs(WEEK.start, marks),
   });
 }
 
 function buildTaggedWeek(tagKey: string) {
-  const taggedEntries = buildEntries(WEEK.start, '555').map((entry) => ({
+  const taggedEntries = parseMoodEntries(WEEK.start, '555').map((entry) => ({
     ...entry,
     tags: [tagKey],
   }));
   return buildUserData({
     moodTags: [buildMoodTag()],
-    moodEntries: [...taggedEntries, ...buildEntries(WEEK.start, '---3333')],
+    moodEntries: [...taggedEntries, ...parseMoodEntries(WEEK.start, '---3333')],
   });
 }
 
@@ -48,8 +48,11 @@ describe('draftFirstInsight', () => {
   it('ranks a larger negative gap above a smaller positive one', () => {
     const input = buildUserData({
       habits: [buildHabit(), buildHabit({ id: 'news', name: 'News' })],
-      moodEntries: buildEntries(WEEK.start, '5544223'),
-      habitLogs: [...buildLogs(WEEK.start, 'xx--x--'), ...buildLogs(WEEK.start, '----xxx', 'news')],
+      moodEntries: parseMoodEntries(WEEK.start, '5544223'),
+      habitLogs: [
+        ...parseHabitLogs(WEEK.start, 'xx--x--'),
+        ...parseHabitLogs(WEEK.start, '----xxx', 'news'),
+      ],
     });
 
     expect(getContent(draftFirstInsight(input, WEEK))?.statement).toMatchObject({

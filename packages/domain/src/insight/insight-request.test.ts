@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { buildInsight } from '../../testing/insight-builders';
 import { canRequestText } from './insight-request';
-import { buildInsight } from './test/insight-builders';
 
 const POLICY = { aiEnabled: true, isPaid: true, today: '2027-01-11' };
 

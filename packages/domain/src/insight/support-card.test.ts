@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { parseMoodEntries } from '../../testing/insight-builders';
 import { shouldShowSupportCard } from './support-card';
-import { buildEntries } from './test/insight-builders';
 
 const RANGE_START = '2027-01-17';
 const TODAY = '2027-01-20';
@@ -14,7 +14,9 @@ describe('shouldShowSupportCard', () => {
     ['1211', false],
     ['1-11', false],
   ])('for the scores %s up to today returns %s', (scores, expected) => {
-    expect(shouldShowSupportCard(buildEntries(RANGE_START, scores), null, TODAY)).toBe(expected);
+    expect(shouldShowSupportCard(parseMoodEntries(RANGE_START, scores), null, TODAY)).toBe(
+      expected,
+    );
   });
 
   it.each([
@@ -23,6 +25,8 @@ describe('shouldShowSupportCard', () => {
     [{ shownOn: '2027-01-07', isDismissed: false }, false],
     [{ shownOn: '2027-01-06', isDismissed: true }, true],
   ])('with the state %j returns %s', (state, expected) => {
-    expect(shouldShowSupportCard(buildEntries(RANGE_START, '1111'), state, TODAY)).toBe(expected);
+    expect(shouldShowSupportCard(parseMoodEntries(RANGE_START, '1111'), state, TODAY)).toBe(
+      expected,
+    );
   });
 });

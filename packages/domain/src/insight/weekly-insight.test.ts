@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { buildHabit, buildUserData } from '../../testing';
 import {
-  buildEntries,
   buildInsight,
-  buildLogs,
   buildTenWeeks,
   getContent,
   getStats,
-} from './test/insight-builders';
+  parseHabitLogs,
+  parseMoodEntries,
+} from '../../testing/insight-builders';
 import { draftWeeklyInsight, getLastCompleteWeek } from './weekly-insight';
 
 const WEEK = { start: '2027-01-04', end: '2027-01-10' };
@@ -16,8 +16,8 @@ const PREVIOUS_MONDAY = '2026-12-28';
 function buildTwoWeeks(scores: string, marks = '', habit = buildHabit()) {
   return buildUserData({
     habits: [habit],
-    moodEntries: buildEntries(PREVIOUS_MONDAY, scores),
-    habitLogs: buildLogs(PREVIOUS_MONDAY, marks),
+    moodEntries: parseMoodEntries(PREVIOUS_MONDAY, scores),
+    habitLogs: parseHabitLogs(PREVIOUS_MONDAY, marks),
   });
 }
 
@@ -135,7 +135,7 @@ describe('draftWeeklyInsight', () => {
 
   it('states the most stable weekday once each has three scores', () => {
     const input = buildUserData({
-      moodEntries: buildEntries('2026-12-21', '232444243422242324442'),
+      moodEntries: parseMoodEntries('2026-12-21', '232444243422242324442'),
     });
 
     expect(getStats(draftWeeklyInsight(input, WEEK, []))).toEqual({

@@ -1,11 +1,11 @@
-import { buildHabitLog, buildMoodEntry } from '../../../testing';
-import { addDays, type LocalDate } from '../../local-date';
-import type { MoodScore } from '../../mood';
-import type { Insight } from '../insight';
-import { type InsightDraft, parseInsightContent } from '../statement';
+import type { Insight } from '../src/insight/insight';
+import { type InsightDraft, parseInsightContent } from '../src/insight/statement';
+import { addDays, type LocalDate } from '../src/local-date';
+import type { MoodScore } from '../src/mood';
+import { buildHabitLog, buildMoodEntry } from './record-builders';
 
 /** `scores` has one character per day from `start`: a score, or '-' for an unlogged day. */
-export function buildEntries(start: LocalDate, scores: string) {
+export function parseMoodEntries(start: LocalDate, scores: string) {
   return [...scores].flatMap((score, index) =>
     score === '-'
       ? []
@@ -14,7 +14,7 @@ export function buildEntries(start: LocalDate, scores: string) {
 }
 
 /** `marks` has one character per day from `start`: 'x' for done. */
-export function buildLogs(start: LocalDate, marks: string, habitId = 'run') {
+export function parseHabitLogs(start: LocalDate, marks: string, habitId = 'run') {
   return [...marks].flatMap((mark, index) =>
     mark === 'x' ? buildHabitLog({ habitId, date: addDays(start, index) }) : [],
   );
@@ -23,8 +23,8 @@ export function buildLogs(start: LocalDate, marks: string, habitId = 'run') {
 /** Returns 70 days ending on 2027-01-10. Each `scores` cycle is paired with 'xx-x--x---'. */
 export function buildTenWeeks(scores: string) {
   return {
-    moodEntries: buildEntries('2026-11-02', scores.repeat(7)),
-    habitLogs: buildLogs('2026-11-02', 'xx-x--x---'.repeat(7)),
+    moodEntries: parseMoodEntries('2026-11-02', scores.repeat(7)),
+    habitLogs: parseHabitLogs('2026-11-02', 'xx-x--x---'.repeat(7)),
   };
 }
 
