@@ -238,6 +238,14 @@ describe('deleteAllData', () => {
     expect(await fetchUserData(database)).toEqual(buildUserData({ settings: DEFAULT_SETTINGS }));
   });
 
+  it('removes the cached entitlement', async () => {
+    const { database } = await openVersion1Database();
+
+    await deleteAllData(database);
+
+    expect(await fetchEntitlement(database)).toMatchObject({ tier: 'free', productId: null });
+  });
+
   it('removes the undo snapshot', async () => {
     const { database } = await createRestoredDatabase();
 

@@ -103,6 +103,21 @@ it('opens the new day if the user left the app with tags but no face', async () 
   expect(screen.getByText('Thursday, January 7')).toBeOnTheScreen();
 });
 
+it('offers a habit on a past day by the schedule of that day', async () => {
+  const habit = buildHabit({
+    weekdays: [1],
+    scheduleHistory: [
+      { start: '2026-01-01', weekdays: [2] },
+      { start: TODAY, weekdays: [1] },
+    ],
+  });
+  await renderApp({ records: { habits: [habit] } });
+
+  await pressButton('Previous day');
+
+  expect(screen.getByRole('checkbox', { name: 'Run' })).toBeOnTheScreen();
+});
+
 describe('after a flight from Monday in Kiritimati to Sunday in Pago Pago', () => {
   const RECORDS = {
     habits: [buildHabit()],
@@ -142,6 +157,15 @@ describe('after a flight from Monday in Kiritimati to Sunday in Pago Pago', () =
     await pressButton(/^Challenges/);
 
     expect(screen.getByText('5 of 7 days')).toBeOnTheScreen();
+  });
+
+  it("ends the heatmap's weekday labels on Sunday", async () => {
+    await crossDateLine();
+
+    await pressButton('Insights');
+
+    const labels = screen.getAllByText(/^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/, { hidden: true });
+    expect(labels.flatMap((label) => label.children).join()).toBe('Mon,Tue,Wed,Thu,Fri,Sat,Sun');
   });
 
   it('moves the reminder to Sunday evening', async () => {

@@ -6,7 +6,7 @@ import {
   buildMoodEntry,
 } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { renderHabitsTab } from '../../../test/habit-actions';
+import { buildNumberedHabits, renderHabitsTab } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions, TODAY } from '../../../test/render-app';
 import { flushUpdates, pressButton, pressControl, resumeApp } from '../../../test/user-actions';
@@ -66,6 +66,18 @@ describe('progress', () => {
       expect(getRing(name)).toHaveAccessibilityValue({ now: 1 });
     },
   );
+
+  it.each([
+    [false, 1],
+    [true, 0],
+  ])('with isPaid %s, counts five of six habits as %i complete days', async (isPaid, dayCount) => {
+    const habits = buildNumberedHabits(6);
+    const habitLogs = habits.slice(0, 5).map(({ id }) => buildHabitLog({ habitId: id }));
+
+    await renderChallenges({ isPaid, records: { ...ALL_HABITS_RECORDS, habits, habitLogs } });
+
+    expect(getRing('Clean sweep')).toHaveAccessibilityValue({ now: dayCount });
+  });
 
   it('resets the streak challenge after a missed day', async () => {
     const app = await renderChallenges({ records: STREAK_RECORDS });

@@ -229,6 +229,33 @@ describe('privacy', () => {
     expect(JSON.stringify(insightClient.requests)).not.toContain('MARKER');
   });
 
+  it('sends one generated install id with every request', async () => {
+    const { insightClient } = await renderApp({
+      records: SEVEN_DAYS,
+      configureServices: (services) => {
+        jest.spyOn(services.insightClient, 'requestText');
+        jest.spyOn(services.idGenerator, 'generateId').mockReturnValueOnce('1-2-3-4-5');
+      },
+    });
+
+    expect(jest.mocked(insightClient.requestText).mock.calls).toEqual([
+      [expect.anything(), '1-2-3-4-5'],
+      [expect.anything(), '1-2-3-4-5'],
+    ]);
+  });
+
+  it('requests no queued paid insight after a downgrade', async () => {
+    const { entitlementStore, insightClient, sendResponse } = await renderWithPendingResponse({
+      isPaid: true,
+    });
+    await advanceTime(500);
+
+    await flushUpdates(() => entitlementStore.setSubscription(null));
+    await sendResponse();
+
+    expect(listKinds(insightClient.requests)).toEqual(['first']);
+  });
+
   it('requests no paid insight for a free user', async () => {
     const { insightClient } = await renderApp({ records: SEVEN_DAYS });
 

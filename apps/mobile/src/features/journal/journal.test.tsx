@@ -33,6 +33,22 @@ function fetchEntries(database) {
   return fetchRecords(database, journalEntryTable);
 }
 
+describe('the prompt that an entry was started with', () => {
+  const records = { journalEntries: [buildJournalEntry({ prompt: 'Who called?' })] };
+
+  it('stays on the card on Today', async () => {
+    await renderApp({ records });
+
+    expect(screen.getByText('Who called?')).toBeOnTheScreen();
+  });
+
+  it('stays in the editor', async () => {
+    await openEditor({ records });
+
+    expect(screen.getByRole('heading', { name: 'Who called?' })).toBeOnTheScreen();
+  });
+});
+
 describe('Journal Editor', () => {
   it('saves when the user leaves', async () => {
     const { database } = await openEditor();
