@@ -3,12 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { listTagLabels } from '../../i18n/tag-label';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { MoodFace } from '../../ui/mood-face';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import { radius, spacing } from '../../ui/theme-tokens';
+
+const HALO_ALPHA_HEX = '38';
 
 interface CheckInSummaryProps {
   entry: MoodEntry;
@@ -18,6 +23,7 @@ interface CheckInSummaryProps {
 
 export function CheckInSummary({ entry, allTags, onEdit }: CheckInSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const haloColor = useTheme().moodColors[entry.score].fill + HALO_ALPHA_HEX;
   const moodLabel = t(`mood.score.${entry.score}`);
   const tagLabels = listTagLabels(allTags, entry.tags, t);
   return (
@@ -26,7 +32,9 @@ export function CheckInSummary({ entry, allTags, onEdit }: CheckInSummaryProps):
       onPress={onEdit}
     >
       <Row>
-        <MoodFace score={entry.score} size={52} />
+        <View style={[styles.halo, { backgroundColor: haloColor }]}>
+          <MoodFace score={entry.score} size={52} />
+        </View>
         <Column fill>
           <Row gap="xs">
             <Icon icon={Check} color="success" size={14} />
@@ -46,3 +54,7 @@ export function CheckInSummary({ entry, allTags, onEdit }: CheckInSummaryProps):
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  halo: { padding: spacing.sm, borderRadius: radius.full },
+});

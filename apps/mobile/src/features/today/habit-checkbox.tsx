@@ -1,16 +1,14 @@
 import type { Habit, LocalDate } from '@mood-habit-journal/domain';
-import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useToggleHabit } from '../../hooks/use-toggle-habit';
 import { useAppNavigation } from '../../navigation/routes';
 import { HabitBadge } from '../../ui/habit-badge';
-import { Icon } from '../../ui/icon';
 import { ProBadge } from '../../ui/pro-badge';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
-import { radius, spacing } from '../../ui/theme-tokens';
+import { spacing } from '../../ui/theme-tokens';
 import { Touchable } from '../../ui/touchable';
+import { CheckCircle } from './check-circle';
 
 interface HabitCheckboxProps {
   habit: Habit;
@@ -26,7 +24,6 @@ export const HabitCheckbox = memo(function HabitCheckbox({
   isDone,
   isWritable,
 }: HabitCheckboxProps): ReactNode {
-  const { colors, habitColors } = useTheme();
   const navigation = useAppNavigation();
 
   const toggleHabit = useToggleHabit(habit.id, date, isDone);
@@ -42,16 +39,7 @@ export const HabitCheckbox = memo(function HabitCheckbox({
       <HabitBadge icon={habit.icon} color={habit.color} />
       <Text style={styles.name}>{habit.name}</Text>
       {!isWritable && <ProBadge />}
-      <View
-        style={[
-          styles.box,
-          isDone
-            ? { backgroundColor: habitColors[habit.color] }
-            : { borderWidth: 2, borderColor: colors.border },
-        ]}
-      >
-        {isDone && <Icon icon={Check} color="onAccent" size={18} />}
-      </View>
+      {(isWritable || isDone) && <CheckCircle isChecked={isDone} color={habit.color} />}
     </Touchable>
   );
 });
@@ -65,11 +53,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   name: { flex: 1 },
-  box: {
-    width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-  },
 });
