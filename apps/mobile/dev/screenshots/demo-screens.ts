@@ -26,7 +26,11 @@ export async function captureTodayScreens(app: AppDriver): Promise<void> {
   await app.clickButton(t('app.done'));
   await app.clickButton(t('dataTransfer.reminder.dismiss'));
   await app.captureScreen('today-saved');
-  await app.captureDestination(t('journal.allEntries'), 'journal-list', MAX_LIST_HEIGHT);
+  await app.clickButton(t('journal.allEntries'));
+  await app.captureScreen('journal-list', MAX_LIST_HEIGHT);
+  await app.getControl('searchbox').fill('volcano');
+  await app.captureScreen('journal-list-no-match');
+  await app.navigateBack();
   await app.captureDestination(t('today.music'), 'music');
 }
 
@@ -90,5 +94,8 @@ export async function captureSubscriptionScreens(app: AppDriver): Promise<void> 
   await app.captureScreen('today-downgraded');
   await app.openTab('Habits');
   await app.captureScreen('habits-downgraded');
-  await app.captureDestination(t('habits.readOnly'), 'habit-detail-read-only');
+  await app.clickButton(t('habits.readOnly'));
+  await app.captureScreen('habit-detail-read-only');
+  await app.clickButton(t('habits.detail.archive'));
+  await app.captureScreen('habits-archived');
 }

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { listAccessibilityViolations } from '../../test/accessibility-violations';
 import { createFakeServices } from '../../test/fakes/fake-services';
 import { createTestDatabase } from '../../test/test-database';
 import { flushUpdates, pressButton } from '../../test/user-actions';
@@ -23,6 +24,12 @@ describe('when the database fails to open', () => {
     await renderAppWithFailedOpen();
 
     expect(screen.getByText('Your diary couldn’t be opened')).toBeOnTheScreen();
+  });
+
+  it('gives every control a role and a name', async () => {
+    await renderAppWithFailedOpen();
+
+    expect(listAccessibilityViolations()).toEqual([]);
   });
 
   it('hides the splash screen', async () => {

@@ -26,7 +26,7 @@ export function RecordSummaryCard({ title, fileName, summary }: RecordSummaryCar
           {title}
         </Text>
         {dateRange && (
-          <Text variant="callout" color="accent">
+          <Text variant="callout" color="textSecondary">
             {t('dataTransfer.summary.dateRange', {
               start: formatter.formatDate(dateRange.start, 'medium'),
               end: formatter.formatDate(dateRange.end, 'medium'),

@@ -1,6 +1,6 @@
 import { getReadOnlyHabitIds, type Habit } from '@mood-habit-journal/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeHabitHistory } from '../../database/habit-history';
 import { observeHabits } from '../../database/habits';
@@ -47,6 +47,21 @@ function DetailHeader({ habit, isReadOnly }: { habit: Habit; isReadOnly: boolean
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const subtitle = useHabitSubtitle(habit, isReadOnly);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: isReadOnly
+        ? undefined
+        : () => (
+            <IconButton
+              icon={Pencil}
+              label={t('habits.form.editTitle')}
+              onPress={() => navigation.navigate('HabitForm', { habitId: habit.id })}
+            />
+          ),
+    });
+  }, [navigation, t, habit.id, isReadOnly]);
+
   return (
     <Row>
       <HabitBadge icon={habit.icon} color={habit.color} size={52} />
@@ -58,13 +73,6 @@ function DetailHeader({ habit, isReadOnly }: { habit: Habit; isReadOnly: boolean
           {subtitle}
         </Text>
       </Column>
-      {!isReadOnly && (
-        <IconButton
-          icon={Pencil}
-          label={t('habits.form.editTitle')}
-          onPress={() => navigation.navigate('HabitForm', { habitId: habit.id })}
-        />
-      )}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { getRecentHealthRange, toLocalDate } from '@mood-habit-journal/domain';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeHealthStatus, saveHealthConnection } from '../../database/health-connection';
@@ -72,7 +72,7 @@ export function HealthSection(): ReactNode {
       )}
       {!isSwitchOn && status?.hasStoredDays && (
         <ButtonRow
-          icon={Trash2}
+          icon={Trash}
           title={t('health.removeData')}
           isDestructive
           trailing={null}

@@ -6,14 +6,13 @@ import {
   type LocalDate,
 } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useIsPaid, useSettings, useToday } from '../../hooks/app-contexts';
 import { getInsightText } from '../../i18n/insight-text';
 import { useLocale } from '../../i18n/language-provider';
 import type { Locale } from '../../i18n/locale';
 import { Card } from '../../ui/card';
+import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
 import { InsightCardHeader } from './insight-card-header';
 import { RetryRow } from './retry-row';
 
@@ -24,7 +23,6 @@ interface InsightCardProps {
 
 export function InsightCard({ insight, isHighlighted }: InsightCardProps): ReactNode {
   const locale = useLocale();
-  const { colors } = useTheme();
   const { aiEnabled } = useSettings();
   const isPaid = useIsPaid();
   const today = useToday();
@@ -34,7 +32,7 @@ export function InsightCard({ insight, isHighlighted }: InsightCardProps): React
       <InsightCardHeader
         kind={insight.kind}
         caption={formatPeriod(insight, today, locale)}
-        trailing={status === 'pending' && <ActivityIndicator aria-hidden color={colors.accent} />}
+        trailing={status === 'pending' && <Spinner />}
       />
       <Text>{getInsightText(insight, locale)}</Text>
       {status === 'failed' && <RetryRow insight={insight} />}

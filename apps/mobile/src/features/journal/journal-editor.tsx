@@ -65,7 +65,7 @@ export function JournalEditor({ date, initialPrompt, initialBody }: JournalEdito
         <Row gap="sm">
           <IconButton
             icon={Trash}
-            color="danger"
+            color="textSecondary"
             label={t('journal.deleteEntry')}
             onPress={deleteEntry.run}
           />

@@ -8,6 +8,7 @@ import { useFormatter } from '../../i18n/language-provider';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
+import { RadioGroup } from '../../ui/radio-group';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { radius, spacing } from '../../ui/theme-tokens';
@@ -24,7 +25,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
   const { colors } = useTheme();
   const formatter = useFormatter();
   return (
-    <Column role="radiogroup" aria-label={t('paywall.planLabel')} gap="sm">
+    <RadioGroup label={t('paywall.planLabel')} style={{ gap: spacing.sm }}>
       {plans.map((plan) => {
         const isSelected = plan.productId === selectedPlan.productId;
         const borderColor = isSelected ? colors.accent : colors.divider;
@@ -61,7 +62,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
           </Touchable>
         );
       })}
-    </Column>
+    </RadioGroup>
   );
 }
 
