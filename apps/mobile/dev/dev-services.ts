@@ -8,8 +8,8 @@ import type { Services } from '../src/services/services';
 import { FakeAdBanner } from '../test/fakes/fake-ad-banner';
 import { FakeAdService } from '../test/fakes/fake-ad-service';
 import { FakeEntitlementStore } from '../test/fakes/fake-entitlement-store';
+import { FakeInsightClient } from '../test/fakes/fake-insight-client';
 import { createDemoHealthSource, seedDemoDatabase } from './demo-data';
-import { FakeInsightClient } from './fake-insight-client';
 
 /** What differs between Expo Go and the browser preview. */
 export interface DevHost {

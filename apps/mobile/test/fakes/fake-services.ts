@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { FakeInsightClient } from '../../dev/fake-insight-client';
 import type { Services } from '../../src/services/services';
 import { createSystemUiTracker } from '../../src/services/system-ui-tracker';
 import { FakeAdBanner } from './fake-ad-banner';
@@ -12,6 +11,7 @@ import { FakeDocumentService } from './fake-document-service';
 import { FakeEntitlementStore, PRO_SUBSCRIPTION } from './fake-entitlement-store';
 import { FakeHaptics } from './fake-haptics';
 import { FakeHealthSource } from './fake-health-source';
+import { FakeInsightClient } from './fake-insight-client';
 import { FakeLinkOpener } from './fake-link-opener';
 import { FakeNetworkMonitor } from './fake-network-monitor';
 import { FakePrivacyScreen } from './fake-privacy-screen';

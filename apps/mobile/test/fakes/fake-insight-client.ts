@@ -1,7 +1,7 @@
 import { fromEpochDay, type InsightRequest, type Language } from '@mood-habit-journal/domain';
-import { formatInsightTemplate, joinSentences } from '../src/i18n/insight-template';
-import { createLocale } from '../src/i18n/locale';
-import type { InsightClient, InsightResult } from '../src/services/insight-client';
+import { formatInsightTemplate, joinSentences } from '../../src/i18n/insight-template';
+import { createLocale } from '../../src/i18n/locale';
+import type { InsightClient, InsightResult } from '../../src/services/insight-client';
 
 const CANNED_TEXTS: Record<Language, { opening: string; prompt: string }> = {
   en: { opening: 'Here’s something to notice.', prompt: 'What made today a {score} out of 5?' },
