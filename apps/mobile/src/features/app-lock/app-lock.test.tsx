@@ -38,12 +38,19 @@ function queryLockSwitch() {
 }
 
 describe('the switch', () => {
-  it('is off by default, so that the app never prompts', async () => {
+  it('is off by default', async () => {
     const app = await renderSettings();
 
     await resumeApp(app);
 
     expect(queryLockSwitch()).not.toBeChecked();
+  });
+
+  it('causes no prompt while it is off', async () => {
+    const app = await renderSettings();
+
+    await resumeApp(app);
+
     expect(app.deviceAuthenticator.prompts).toEqual([]);
   });
 
@@ -76,6 +83,14 @@ describe('the switch', () => {
     await setSwitch('App lock', true);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
+  });
+
+  it('stays off on a read-only database', async () => {
+    const { connection } = await renderSettings();
+    setReadOnly(connection, true);
+
+    await setSwitch('App lock', true);
+
     expect(queryLockSwitch()).not.toBeChecked();
   });
 });
@@ -232,6 +247,13 @@ describe('the task switcher', () => {
     await flushUpdates(() => appLifecycle.setState('inactive'));
 
     expect(screen.getByText('App lock', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('has its preview blocked while the lock is on', async () => {
+    const { appLifecycle } = await renderAppWithLock();
+
+    await flushUpdates(() => appLifecycle.setState('inactive'));
+
     expect(screen.getByTestId('preview-blocker')).toBeOnTheScreen();
   });
 
@@ -241,6 +263,13 @@ describe('the task switcher', () => {
     await flushUpdates(() => appLifecycle.setState('inactive'));
 
     expect(screen.getByText('App lock')).toBeVisible();
+  });
+
+  it('has a preview while the lock is off', async () => {
+    const { appLifecycle } = await renderSettings();
+
+    await flushUpdates(() => appLifecycle.setState('inactive'));
+
     expect(screen.queryByTestId('preview-blocker')).not.toBeOnTheScreen();
   });
 
