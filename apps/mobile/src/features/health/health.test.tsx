@@ -53,7 +53,7 @@ describe('connecting', () => {
     expect(screen.queryByText('Apple Health')).not.toBeOnTheScreen();
   });
 
-  it('stores steps and sleep from Onboarding', async () => {
+  it('stores the health days from Onboarding', async () => {
     const { database, healthSource } = await renderApp({ settings: { onboardingDone: false } });
     healthSource.addDay({ date: TODAY, steps: 9000, sleepMinutes: 450 });
 
@@ -64,7 +64,7 @@ describe('connecting', () => {
     ]);
   });
 
-  it('reads back exactly as far as the moods go', async () => {
+  it('backfills to the earliest mood date', async () => {
     const { database } = await renderSettings({
       records: { moodEntries: [buildMoodEntry({ date: '2025-03-01' })] },
     });
@@ -117,6 +117,14 @@ describe('connecting', () => {
     await setSwitch('Apple Health', true);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be read/);
+  });
+
+  it('leaves the switch off after a failed read', async () => {
+    const { healthSource } = await renderSettings();
+    jest.spyOn(healthSource, 'readSamples').mockRejectedValue(new Error('Database inaccessible'));
+
+    await setSwitch('Apple Health', true);
+
     expect(getHealthSwitch()).not.toBeChecked();
   });
 
@@ -127,6 +135,14 @@ describe('connecting', () => {
     await setSwitch('Apple Health', true);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
+  });
+
+  it('leaves the switch off on a read-only database', async () => {
+    const { connection } = await renderSettings();
+    setReadOnly(connection, true);
+
+    await setSwitch('Apple Health', true);
+
     expect(getHealthSwitch()).not.toBeChecked();
   });
 });
@@ -156,10 +172,10 @@ describe('syncing', () => {
   it('keeps past days unchanged after a change of time zone', async () => {
     const app = await renderConnectedSettings();
     app.healthSource.addDay({ date: STORED_DAY.date, steps: 100, sleepMinutes: 100 });
-    const nowAbroad = app.clock.getNow();
-    const homeOffsetMinutes = nowAbroad.getTimezoneOffset();
-    jest.spyOn(nowAbroad, 'getTimezoneOffset').mockReturnValue(homeOffsetMinutes + 600);
-    jest.spyOn(app.clock, 'getNow').mockReturnValue(nowAbroad);
+    const shiftedNow = app.clock.getNow();
+    const initialOffsetMinutes = shiftedNow.getTimezoneOffset();
+    jest.spyOn(shiftedNow, 'getTimezoneOffset').mockReturnValue(initialOffsetMinutes + 600);
+    jest.spyOn(app.clock, 'getNow').mockReturnValue(shiftedNow);
 
     await resumeApp(app);
 
@@ -176,7 +192,7 @@ describe('syncing', () => {
     expect(await fetchStoredDates(app.database)).toEqual([TODAY, '2027-01-20', '2027-04-01']);
   });
 
-  it('reads further back when an earlier mood is added', async () => {
+  it('extends the backfill when an earlier mood is added', async () => {
     const { database, clock } = await renderConnectedSettings({ records: {} });
 
     await flushUpdates(() =>
@@ -209,6 +225,11 @@ describe('syncing', () => {
     const { healthSource } = await renderConnectedSettings({ configureServices: undefined });
 
     expect(healthSource.readRanges).toEqual([]);
+  });
+
+  it('shows a note if healthEnabled comes from another phone', async () => {
+    await renderConnectedSettings({ configureServices: undefined });
+
     expect(screen.getByText(/isn’t connected on this phone yet/)).toBeOnTheScreen();
   });
 
