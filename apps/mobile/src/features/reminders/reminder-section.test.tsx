@@ -103,6 +103,11 @@ describe('the notification permission', () => {
     const { reminderScheduler } = await renderSettings([], 'requestable');
 
     expect(reminderScheduler.permission).toBe('requestable');
+  });
+
+  it('has no note while there is no reminder', async () => {
+    await renderSettings([], 'requestable');
+
     expect(screen.queryByText(PERMISSION_NOTE)).not.toBeOnTheScreen();
   });
 

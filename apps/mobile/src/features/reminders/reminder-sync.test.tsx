@@ -127,7 +127,7 @@ describe('a completed day', () => {
     expect(reminderScheduler.deliveredCount).toBe(0);
   });
 
-  it('gets its reminder back when a habit is unticked', async () => {
+  it('has its reminder rescheduled when a habit is unticked', async () => {
     const app = await renderAppWithReminder({
       records: { ...oneHabitRemaining, habitLogs: [buildHabitLog()] },
     });
