@@ -7,14 +7,14 @@ import { ChartCard } from '../../ui/chart-card';
 import { FactorBars } from '../../ui/factor-bars';
 import { UnqualifiedHabits } from './unqualified-habits';
 
-const FOLDED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 5;
 
 export function PatternsCard({ overview }: { overview: MoodOverview }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const { range, factorSummaries, unqualifiedHabits } = overview;
-  const rowLimit = isExpanded ? Infinity : FOLDED_ROW_COUNT;
+  const rowLimit = isExpanded ? Infinity : COLLAPSED_ROW_COUNT;
   const hasBars = factorSummaries.length > 0;
   return (
     <ChartCard
@@ -30,7 +30,7 @@ export function PatternsCard({ overview }: { overview: MoodOverview }): ReactNod
       {unqualifiedHabits.length > 0 && (
         <UnqualifiedHabits habits={unqualifiedHabits.slice(0, rowLimit)} />
       )}
-      {Math.max(factorSummaries.length, unqualifiedHabits.length) > FOLDED_ROW_COUNT && (
+      {Math.max(factorSummaries.length, unqualifiedHabits.length) > COLLAPSED_ROW_COUNT && (
         <Button
           variant="plain"
           label={isExpanded ? t('insights.patterns.showFewer') : t('insights.patterns.showAll')}
