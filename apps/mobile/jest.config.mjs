@@ -31,5 +31,6 @@ export default {
   ],
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // workerIdleMemoryLimit is in the test script, because here it would disable --runInBand. It is
+  // low because Jest reports a leak if a worker needs more than 500 ms to free its heap and exit.
 };
