@@ -1,8 +1,8 @@
 import { parseBackup } from '@mood-habit-journal/domain';
 import { buildMoodEntries } from '@mood-habit-journal/domain/testing';
 import { screen, waitFor } from '@testing-library/react-native';
-import { firstValueFrom, Subject } from 'rxjs';
 import { createBackupFile, submitDeleteAll } from '../../../test/data-transfer-actions';
+import { createDeferred } from '../../../test/deferred';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { flushUpdates, pressButton } from '../../../test/user-actions';
@@ -128,16 +128,16 @@ describe('Delete all', () => {
   });
 
   it('discards a server reply that arrives afterwards', async () => {
-    const replies = new Subject<InsightResult>();
+    const response = createDeferred<InsightResult>();
     const { database, insightClient } = await openSettings({
       configureServices: (services) => {
-        services.insightClient.result = firstValueFrom(replies);
+        services.insightClient.result = response.promise;
       },
     });
     await waitFor(() => expect(insightClient.requests).toHaveLength(1));
     await submitDeleteAll();
 
-    await flushUpdates(() => replies.next({ status: 'ready', text: 'A steady week.' }));
+    await flushUpdates(() => response.resolve({ status: 'ready', text: 'A steady week.' }));
 
     expect(await fetchUserData(database)).toMatchObject({ insights: [] });
   });

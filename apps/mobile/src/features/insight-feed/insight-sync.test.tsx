@@ -7,6 +7,7 @@ import {
   buildUserData,
 } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
+import { createDeferred } from '../../../test/deferred';
 import {
   buildConsecutiveEntries,
   fetchAllInsights,
@@ -47,12 +48,13 @@ function renderWithResult(
 
 /** Holds the first response until `sendResponse`. Later requests get canned sentences. */
 async function renderWithPendingResponse(options: RenderAppOptions = {}) {
-  let resolveResult: (result: InsightResult) => void;
-  const app = await renderWithResult(new Promise((resolve) => (resolveResult = resolve)), options);
+  const response = createDeferred<InsightResult>();
+  const app = await renderWithResult(response.promise, options);
   app.insightClient.result = null;
   return {
     ...app,
-    sendResponse: (result: InsightResult = AI_RESULT) => flushUpdates(() => resolveResult(result)),
+    sendResponse: (result: InsightResult = AI_RESULT) =>
+      flushUpdates(() => response.resolve(result)),
   };
 }
 

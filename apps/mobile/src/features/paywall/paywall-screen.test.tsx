@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { firstValueFrom, Subject } from 'rxjs';
+import { createDeferred } from '../../../test/deferred';
 import { PRO_SUBSCRIPTION } from '../../../test/fakes/fake-entitlement-store';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
@@ -124,12 +124,12 @@ describe('purchase', () => {
 
   it('completes a purchase during which the day rolls over', async () => {
     const app = await openPaywall({ localTime: '2027-01-06T23:59' });
-    const outcome = new Subject<PurchaseOutcome>();
-    app.entitlementStore.purchaseOutcome = firstValueFrom(outcome);
+    const outcome = createDeferred<PurchaseOutcome>();
+    app.entitlementStore.purchaseOutcome = outcome.promise;
     await pressButton('Start free trial');
 
     await resumeApp(app, '2027-01-07T00:01');
-    await flushUpdates(() => outcome.next('purchased'));
+    await flushUpdates(() => outcome.resolve('purchased'));
 
     expect(screen.getByText('Free until Jan 14, 2027')).toBeOnTheScreen();
   });

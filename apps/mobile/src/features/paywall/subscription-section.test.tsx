@@ -1,6 +1,6 @@
 import type { Subscription } from '@mood-habit-journal/domain';
 import { screen } from '@testing-library/react-native';
-import { firstValueFrom, Subject } from 'rxjs';
+import { createDeferred } from '../../../test/deferred';
 import { PRO_SUBSCRIPTION } from '../../../test/fakes/fake-entitlement-store';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp } from '../../../test/render-app';
@@ -56,14 +56,12 @@ describe('status', () => {
 
   it('ignores a slow response that predates a purchase', async () => {
     const app = await openSettings(null);
-    const slowResponse = new Subject<null>();
-    jest
-      .spyOn(app.entitlementStore, 'getSubscription')
-      .mockReturnValueOnce(firstValueFrom(slowResponse));
+    const slowResponse = createDeferred<null>();
+    jest.spyOn(app.entitlementStore, 'getSubscription').mockReturnValueOnce(slowResponse.promise);
     await resumeApp(app);
     await flushUpdates(() => app.entitlementStore.setSubscription(PRO_SUBSCRIPTION));
 
-    await flushUpdates(() => slowResponse.next(null));
+    await flushUpdates(() => slowResponse.resolve(null));
 
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
   });
