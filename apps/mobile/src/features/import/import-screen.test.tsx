@@ -56,7 +56,7 @@ describe('the preview', () => {
     expect(await fetchImportRecords(database)).toEqual(EMPTY_IMPORT_RECORDS);
   });
 
-  it('lists the content that is left out', async () => {
+  it('lists the omitted content', async () => {
     await openFile(buildDaylioCsv(['2027-01-05,,good', 'Total,,good']));
 
     expect(screen.getByText('Entries that can’t be read')).toBeOnTheScreen();
@@ -164,7 +164,7 @@ describe('an import', () => {
     expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   });
 
-  it('takes over a file that was picked for a restore', async () => {
+  it('accepts a file that was picked for a restore', async () => {
     const { documentService } = await renderApp();
     documentService.setPickedFile({ name: 'export', content: DIARY });
     await pressButton('Settings');

@@ -124,7 +124,7 @@ describe('Journal Editor', () => {
 });
 
 describe('Journal Editor on a read-only database', () => {
-  async function attemptToLeave() {
+  async function submitFailingSave() {
     const { connection, dialogs } = await openEditor();
     dialogs.isConfirmed = false;
     setReadOnly(connection, true);
@@ -133,20 +133,20 @@ describe('Journal Editor on a read-only database', () => {
   }
 
   it('shows the failure', async () => {
-    await attemptToLeave();
+    await submitFailingSave();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
   });
 
   it('keeps the text on screen', async () => {
-    await attemptToLeave();
+    await submitFailingSave();
 
     expect(screen.getByLabelText('Journal entry')).toHaveDisplayValue('Important');
   });
 });
 
 describe('Journal List', () => {
-  it('shows date, mood and first line, newest first', async () => {
+  it('lists one labeled row per entry, newest first', async () => {
     await openList({
       journalEntries: TWO_ENTRIES,
       moodEntries: [buildMoodEntry({ date: '2027-01-05', score: 4 })],
