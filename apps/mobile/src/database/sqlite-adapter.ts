@@ -49,14 +49,6 @@ export class SqliteAdapter implements DatabaseAdapter {
     );
   }
 
-  queryIds(query: SerializedQuery, callback: ResultCallback<string[]>): void {
-    this.enqueueTask(callback, () => {
-      const [sql, parameters] = encodeQuery(query);
-      const rows = this.connection.queryRows<{ id: string }>(`select id from (${sql})`, parameters);
-      return rows.map((row) => row.id);
-    });
-  }
-
   unsafeQueryRaw(query: SerializedQuery, callback: ResultCallback<RawRecord[]>): void {
     this.enqueueTask(callback, () => this.queryRows(query));
   }
@@ -91,8 +83,9 @@ export class SqliteAdapter implements DatabaseAdapter {
     });
   }
 
-  // The app uses no Collection.find, sync, local storage or reset.
+  // The app uses no Collection.find, Query.fetchIds, sync, local storage or reset.
   find = throwUnsupportedError;
+  queryIds = throwUnsupportedError;
   getDeletedRecords = throwUnsupportedError;
   destroyDeletedRecords = throwUnsupportedError;
   unsafeLoadFromSync = throwUnsupportedError;
