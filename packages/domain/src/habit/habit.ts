@@ -1,7 +1,7 @@
 import type { LocalDate, Weekday } from '../local-date';
 
 export const HABIT_FREQUENCIES = ['daily', 'weekdays'] as const;
-export type HabitFrequency = (typeof HABIT_FREQUENCIES)[number];
+type HabitFrequency = (typeof HABIT_FREQUENCIES)[number];
 
 export const HABIT_ICONS = [
   'check',
@@ -30,7 +30,7 @@ export const HABIT_COLORS = ['violet', 'blue', 'teal', 'green', 'amber', 'rose']
 export type HabitColor = (typeof HABIT_COLORS)[number];
 
 /** The weekdays on which a habit is due, from `start` until the next period. */
-export interface SchedulePeriod {
+interface SchedulePeriod {
   start: LocalDate;
   /** Distinct. Empty while the habit is archived. */
   weekdays: Weekday[];
