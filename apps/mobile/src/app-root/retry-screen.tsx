@@ -1,11 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../ui/button';
+import { CenteredScreen } from '../ui/centered-screen';
 import { EmptyState } from '../ui/empty-state';
-import { useTheme } from '../ui/theme';
-import { spacing } from '../ui/theme-tokens';
 
 interface RetryScreenProps {
   cause: 'openFailed' | 'error';
@@ -14,12 +12,8 @@ interface RetryScreenProps {
 
 export function RetryScreen({ cause, onRetry }: RetryScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
-    >
+    <CenteredScreen>
       <EmptyState
         icon={RotateCcw}
         title={t(`app.${cause}Title`)}
@@ -27,10 +21,6 @@ export function RetryScreen({ cause, onRetry }: RetryScreenProps): ReactNode {
       >
         <Button label={t('app.retry')} onPress={onRetry} />
       </EmptyState>
-    </ScrollView>
+    </CenteredScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xxl },
-});

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../ui/button';
+import { CenteredScreen } from '../../ui/centered-screen';
 import { EmptyState } from '../../ui/empty-state';
-import { spacing } from '../../ui/theme-tokens';
 
 interface LockScreenProps {
   isAuthenticating: boolean;
@@ -18,14 +18,10 @@ export function LockScreen({ isAuthenticating, onUnlock }: LockScreenProps): Rea
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <CenteredScreen>
       <EmptyState icon={Lock} title={t('appLock.lockedTitle')} message={t('appLock.lockedMessage')}>
         <Button label={t('appLock.unlock')} disabled={isAuthenticating} onPress={onUnlock} />
       </EmptyState>
-    </ScrollView>
+    </CenteredScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xxl },
-});
