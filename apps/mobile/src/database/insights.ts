@@ -7,18 +7,27 @@ import { fetchRecord, fetchRecords, observeTables } from './read-records';
 import { type Change, prepareSave, writeChanges } from './write-records';
 
 /** Newest first. */
-export function fetchLatestInsights(
+export async function fetchLatestInsights(
   database: Database,
   kinds: readonly InsightKind[],
   limit: number,
 ): Promise<Insight[]> {
-  return fetchRecords(
-    database,
-    insightTable,
-    Q.where('kind', Q.oneOf([...kinds])),
-    Q.sortBy('created_at', Q.desc),
-    Q.take(limit),
+  // For several kinds in one query, SQLite sorts all their rows instead of following the index.
+  const insightLists = await Promise.all(
+    kinds.map((kind) =>
+      fetchRecords(
+        database,
+        insightTable,
+        Q.where('kind', kind),
+        Q.sortBy('created_at', Q.desc),
+        Q.take(limit),
+      ),
+    ),
   );
+  return insightLists
+    .flat()
+    .sort((a, b) => b.createdAt - a.createdAt)
+    .slice(0, limit);
 }
 
 export function observeLatestInsights(

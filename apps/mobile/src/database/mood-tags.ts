@@ -2,7 +2,6 @@ import { mergeWithDefaultTags, type MoodTag, sortTagsByUsage } from '@mood-habit
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { Database } from './database';
-import { moodEntryTable } from './models/mood-entry-table';
 import { moodTagTable } from './models/mood-tag-table';
 import { fetchLatestMoodEntries } from './mood-entries';
 import { fetchRecords, observeTables } from './read-records';
@@ -20,8 +19,9 @@ export function observeMoodTags(database: Database): Observable<MoodTag[]> {
   return observeTables(database, [moodTagTable], () => fetchMoodTags(database));
 }
 
+/** A check-in does not rank again, so the tags on screen keep their order. */
 export function observeMoodTagsByUsage(database: Database): Observable<MoodTag[]> {
-  return observeTables(database, [moodTagTable, moodEntryTable], async () =>
+  return observeTables(database, [moodTagTable], async () =>
     sortTagsByUsage(
       await fetchMoodTags(database),
       await fetchLatestMoodEntries(database, USAGE_ENTRY_COUNT),

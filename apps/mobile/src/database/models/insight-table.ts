@@ -10,7 +10,7 @@ export const insightTable = defineTable({
     { name: 'text', type: 'string' },
     { name: 'language', type: 'string' },
     { name: 'stats_json', type: 'string' },
-    { name: 'created_at', type: 'number', isIndexed: true },
+    { name: 'created_at', type: 'number' },
     { name: 'status', type: 'string', isIndexed: true },
   ],
   indexSql: `
