@@ -23,7 +23,7 @@ import { RetryBoundary } from './retry-boundary';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 // The default height clips the labels at a large font scale.
-const TAB_BAR_HEIGHT = 58;
+const TAB_BAR_HEIGHT = 60;
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Today: Sun,

@@ -7,8 +7,8 @@ import { SpringScale } from '../../ui/spring-scale';
 import { useTheme } from '../../ui/theme';
 import { radius } from '../../ui/theme-tokens';
 
-const SIZE = 32;
-const UNCHECKED_SCALE = 0.8;
+const SIZE = 30;
+const UNCHECKED_SCALE = 0.85;
 
 interface CheckCircleProps {
   isChecked: boolean;

@@ -12,7 +12,7 @@ import { Chip, ChipGroup } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/theme-tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme-tokens';
 import { EdgeFade } from './edge-fade';
 
 const COLLAPSED_TAG_COUNT = 8;
@@ -86,7 +86,7 @@ export function TagPicker({
   }
 
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       {TAG_KINDS.map((kind, index) => (
         <Column key={kind}>
           <Row style={styles.heading}>
@@ -126,5 +126,5 @@ export function TagPicker({
 const styles = StyleSheet.create({
   collapsedRow: { gap: 0, marginRight: -spacing.md },
   collapsedChips: { gap: spacing.sm, paddingRight: spacing.xxl },
-  heading: { justifyContent: 'space-between', marginRight: -spacing.md },
+  heading: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'space-between', marginRight: -spacing.md },
 });
