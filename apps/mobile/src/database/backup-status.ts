@@ -1,6 +1,7 @@
 import { addDays, BACKUP_REMINDER_DAY_COUNT, type LocalDate } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
+import { encodeSaveAll, type SqlStatement } from './bulk-write';
 import type { Database } from './database';
 import { type DeviceValue, fetchDeviceValue, prepareSaveDeviceValue } from './device-values';
 import { deviceValueTable } from './models/device-value-table';
@@ -13,7 +14,7 @@ export const LAST_BACKUP_DATE: DeviceValue<LocalDate | null> = {
   defaultValue: null,
 };
 
-/** The day of the last backup, restore or dismissal. The default sorts before every date. */
+/** The day of the last backup, restore, first import or dismissal. The default precedes any date. */
 export const BACKUP_REMINDER_RESET_DATE: DeviceValue<LocalDate> = {
   key: 'backupReminderResetDate',
   defaultValue: '',
@@ -24,6 +25,10 @@ export function saveBackupDate(database: Database, date: LocalDate): Promise<voi
     prepareSaveDeviceValue(database, LAST_BACKUP_DATE, date),
     prepareSaveDeviceValue(database, BACKUP_REMINDER_RESET_DATE, date),
   ]);
+}
+
+export function encodeResetBackupReminder(date: LocalDate): Promise<SqlStatement[]> {
+  return encodeSaveAll(deviceValueTable, [{ key: BACKUP_REMINDER_RESET_DATE.key, value: date }]);
 }
 
 export function observeIsBackupDue(database: Database, today: LocalDate): Observable<boolean> {

@@ -4,7 +4,9 @@ import {
   type ImportedDiary,
   type ImportRecords,
   planImport,
+  toLocalDate,
 } from '@mood-habit-journal/domain';
+import { encodeResetBackupReminder } from './backup-status';
 import { writeStatements } from './bulk-write';
 import type { Database } from './database';
 import { fetchRecords } from './read-records';
@@ -32,6 +34,12 @@ export function importDiary(
 ): Promise<void> {
   return writeStatements(database, async () => {
     const existingRecords = await fetchImportRecords(database);
-    return encodeSaveUserRecords(planImport(diary, choices, { ...context, existingRecords }));
+    const records = planImport(diary, choices, { ...context, existingRecords });
+    // If every check-in comes from the file, none needs a backup yet.
+    const isFirstImport = existingRecords.moodEntries.length === 0 && diary.moodEntries.length > 0;
+    return [
+      ...(await encodeSaveUserRecords(records)),
+      ...(isFirstImport ? await encodeResetBackupReminder(toLocalDate(context.now)) : []),
+    ];
   });
 }

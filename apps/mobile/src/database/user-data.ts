@@ -9,10 +9,9 @@ import {
   type UserRecords,
 } from '@mood-habit-journal/domain';
 import { Q } from '@nozbe/watermelondb';
-import { BACKUP_REMINDER_RESET_DATE } from './backup-status';
+import { encodeResetBackupReminder } from './backup-status';
 import { encodeDeleteAll, encodeSaveAll, type SqlStatement, writeStatements } from './bulk-write';
 import type { Database } from './database';
-import { deviceValueTable } from './models/device-value-table';
 import { settingsTable } from './models/settings-table';
 import { fetchRecords } from './read-records';
 import { ALL_TABLES } from './schema';
@@ -35,10 +34,9 @@ export function restoreUserData(database: Database, backup: UserData, now: Date)
     if (!isEmptyDiary(currentData)) {
       snapshots.push({ backupJson: serializeBackup(currentData, now), restoredSettings: settings });
     }
-    const reminderReset = { key: BACKUP_REMINDER_RESET_DATE.key, value: toLocalDate(now) };
     return [
       ...(await encodeReplacement({ ...backup, settings })),
-      ...(await encodeSaveAll(deviceValueTable, [reminderReset])),
+      ...(await encodeResetBackupReminder(toLocalDate(now))),
       ...(await encodeSaveUndoSnapshots(snapshots)),
     ];
   });
