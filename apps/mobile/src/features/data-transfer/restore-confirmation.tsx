@@ -4,9 +4,12 @@ import { yieldToEventLoop } from '../../concurrency/yield-to-event-loop';
 import { restoreUserData } from '../../database/user-data';
 import { useDatabase, useServices, useSettings } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
+import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { Button } from '../../ui/button';
 import { HeadingBlock } from '../../ui/heading-block';
+import { NoticeRow } from '../../ui/notice-row';
 import { ScrollScreen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { useShowToast } from '../../ui/toast';
 import { RecordSummaryCard } from '../../ui/record-summary-card';
 import { WriteProgress } from '../../ui/write-progress';
@@ -25,13 +28,19 @@ export function RestoreConfirmation({
 }: RestoreConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { clock } = useServices();
-  const { onboardingDone } = useSettings();
+  const { clock, healthSource } = useServices();
+  const { healthEnabled, onboardingDone } = useSettings();
+  const { isPermissionMissing, requestPermission } = useNotificationPermission();
   const showToast = useShowToast();
   const { backup, backupSummary, currentSummary } = preview;
   const mode = currentSummary ? 'replace' : 'fresh';
+  const isHealthAccessMissing =
+    backup.settings.healthEnabled && healthSource.isAvailable && !healthEnabled;
 
   const restore = useAction(async () => {
+    if (backup.settings.reminderTimes.length > 0 && isPermissionMissing) {
+      await requestPermission();
+    }
     await yieldToEventLoop();
     await restoreUserData(database, backup, clock.getNow());
     if (onboardingDone) {
@@ -60,6 +69,11 @@ export function RestoreConfirmation({
       />
       {currentSummary && (
         <RecordSummaryCard title={t('dataTransfer.summary.toReplace')} summary={currentSummary} />
+      )}
+      {isHealthAccessMissing && (
+        <Section>
+          <NoticeRow message={t('dataTransfer.restore.healthNotice')} />
+        </Section>
       )}
     </ScrollScreen>
   );

@@ -67,6 +67,31 @@ describe('the restore question', () => {
   });
 });
 
+describe('a restore from Onboarding', () => {
+  it.each([
+    [['21:00'], 'granted'],
+    [[], 'requestable'],
+  ])('with the reminders %j leaves the notification permission %s', async (times, expected) => {
+    const app = await renderApp({ settings: { onboardingDone: false } });
+    const content = BACKUP_V1_TEXT.replace('["08:30", "21:00"]', JSON.stringify(times));
+    await pickBackupFile(app.documentService, content);
+
+    await pressButton('Restore backup');
+    await screen.findByText('How are you today?');
+
+    expect(app.reminderScheduler.permission).toBe(expected);
+  });
+
+  it('states that health access must be granted again', async () => {
+    const { documentService } = await renderApp({ settings: { onboardingDone: false } });
+    const content = BACKUP_V1_TEXT.replace('"health_enabled": false', '"health_enabled": true');
+
+    await pickBackupFile(documentService, content);
+
+    expect(await screen.findByText(/can’t include access to Apple Health/)).toBeVisible();
+  });
+});
+
 describe('a refused file', () => {
   it.each([
     [/Its end is missing/, BACKUP_V1_TEXT.slice(0, 900)],

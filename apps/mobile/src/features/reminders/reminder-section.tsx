@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { updateSettings } from '../../database/settings';
 import { useDatabase, useSettings } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
+import { useNotificationPermission } from '../../hooks/use-notification-permission';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/list-row';
 import { NoticeRow } from '../../ui/notice-row';
 import { Section } from '../../ui/section';
 import { useShowToast } from '../../ui/toast';
 import { ReminderRow } from './reminder-row';
-import { useNotificationPermission } from './use-notification-permission';
 
 /** The stored times are sorted and distinct; these keep their order while the picker is open. */
 interface Draft {

@@ -37,6 +37,8 @@ export const dataTransfer: Translation['dataTransfer'] = {
       consequence: 'Auf diesem Handy gibt es noch keine Einträge, es geht also nichts verloren.',
       action: 'Jetzt wiederherstellen',
     },
+    healthNotice:
+      'Der Zugriff auf Apple Health ist nicht Teil der Sicherung. Verbinde Apple Health danach in den Einstellungen, um neue Schritt- und Schlafdaten zu erhalten.',
     progress: 'Wird wiederhergestellt …',
     done: 'Deine Sicherung ist wiederhergestellt',
     writeFailed:

@@ -34,6 +34,8 @@ export const dataTransfer = {
       consequence: 'There are no entries on this phone yet, so nothing is lost.',
       action: 'Restore backup',
     },
+    healthNotice:
+      'A backup can’t include access to Apple Health. To get new steps and sleep, connect it in Settings afterward.',
     progress: 'Restoring…',
     done: 'Your backup is restored',
     writeFailed:

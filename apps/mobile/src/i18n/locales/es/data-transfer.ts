@@ -37,6 +37,8 @@ export const dataTransfer: Translation['dataTransfer'] = {
       consequence: 'Aún no hay registros en este teléfono, así que no se pierde nada.',
       action: 'Restaurar copia',
     },
+    healthNotice:
+      'La copia de seguridad no incluye el acceso a Salud de Apple. Para seguir recibiendo pasos y sueño, actívalo después en Ajustes.',
     progress: 'Restaurando…',
     done: 'Copia restaurada',
     writeFailed:

@@ -37,6 +37,8 @@ export const dataTransfer: Translation['dataTransfer'] = {
       consequence: 'Vous n’avez encore rien noté sur ce téléphone : rien ne sera perdu.',
       action: 'Restaurer la sauvegarde',
     },
+    healthNotice:
+      'La sauvegarde n’inclut pas l’accès à Apple Santé. Pour continuer à recevoir vos pas et votre sommeil, activez-le ensuite dans les réglages.',
     progress: 'Restauration…',
     done: 'Votre sauvegarde est restaurée',
     writeFailed:

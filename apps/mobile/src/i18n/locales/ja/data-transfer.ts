@@ -36,6 +36,8 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
       consequence: 'この端末にはまだ記録がないため、失われるものはありません。',
       action: '復元する',
     },
+    healthNotice:
+      'Appleヘルスケアへのアクセス許可はバックアップに含まれません。歩数と睡眠を引き続き取り込むには、復元後に設定から連携してください。',
     progress: '復元中…',
     done: 'バックアップから復元しました',
     writeFailed:

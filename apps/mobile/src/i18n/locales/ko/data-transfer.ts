@@ -36,6 +36,8 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
       consequence: '이 휴대폰에는 아직 기록이 없어서 사라지는 내용은 없어요.',
       action: '백업 복원하기',
     },
+    healthNotice:
+      'Apple 건강 접근 권한은 백업에 포함되지 않아요. 걸음 수와 수면을 계속 가져오려면 복원 후 설정에서 연결해 주세요.',
     progress: '복원 중…',
     done: '백업을 복원했어요',
     writeFailed:

@@ -37,6 +37,8 @@ export const dataTransfer: Translation['dataTransfer'] = {
       consequence: 'Ainda não há registros neste celular, então nada será perdido.',
       action: 'Restaurar backup',
     },
+    healthNotice:
+      'O backup não inclui o acesso ao app Saúde da Apple. Para continuar recebendo passos e sono, conecte-o depois em Ajustes.',
     progress: 'Restaurando…',
     done: 'Seu backup foi restaurado',
     writeFailed:

@@ -33,6 +33,8 @@ export const dataTransfer: TranslationWithoutSingular['dataTransfer'] = {
       consequence: '这部手机上还没有记录，不会丢失任何内容。',
       action: '恢复备份',
     },
+    healthNotice:
+      '备份不包含 Apple 健康的访问权限。如需继续获取步数和睡眠数据，请在恢复后前往设置连接。',
     progress: '正在恢复…',
     done: '备份已恢复',
     writeFailed: '操作未完成，数据没有任何改动。请检查手机的可用空间后重试。',

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../hooks/app-contexts';
-import { useAction } from '../../hooks/use-action';
-import { useHourlyTime } from '../../hooks/use-hourly-time';
-import type { NotificationPermission } from '../../services/reminder-scheduler';
+import { useServices } from './app-contexts';
+import { useAction } from './use-action';
+import { useHourlyTime } from './use-hourly-time';
+import type { NotificationPermission } from '../services/reminder-scheduler';
 
 interface NotificationPermissionControls {
   isPermissionMissing: boolean;
