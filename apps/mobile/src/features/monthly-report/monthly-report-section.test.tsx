@@ -39,6 +39,16 @@ describe('the monthly report', () => {
     expect(pdf?.html).not.toContain('MARKER');
   });
 
+  it('states the date of the next report if the month has no check-in', async () => {
+    await renderApp({ isPaid: true });
+
+    await pressButton('Settings');
+
+    expect(
+      screen.getByText('No check-ins in December 2026. The next report will be ready on Feb 1.'),
+    ).toBeVisible();
+  });
+
   it('opens the Paywall for a free user', async () => {
     const pdf = await requestReport({ isPaid: false });
 

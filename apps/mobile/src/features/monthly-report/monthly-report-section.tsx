@@ -1,13 +1,16 @@
 import {
   buildMonthlyReport,
+  getMonthRange,
   getReportInputRange,
   getReportMonth,
 } from '@mood-habit-journal/domain';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { fetchMonthlyReportInput } from '../../database/monthly-report-input';
+import { observeMoodEntries } from '../../database/mood-entries';
 import { useDatabase, useIsPaid, useServices, useToday } from '../../hooks/app-contexts';
 import { useAction } from '../../hooks/use-action';
+import { useFocusedQuery } from '../../hooks/use-query';
 import { useLocale } from '../../i18n/language-provider';
 import { useAppNavigation } from '../../navigation/routes';
 import { ButtonRow } from '../../ui/list-row';
@@ -23,12 +26,13 @@ export function MonthlyReportSection(): ReactNode {
   const { documentService, systemUiTracker } = useServices();
   const today = useToday();
   const isPaid = useIsPaid();
-  const monthStart = getReportMonth(today).start;
+  const month = getReportMonth(today);
+  const isMonthEmpty = useFocusedQuery(observeMoodEntries, month)?.length === 0;
 
   const shareReport = useAction(async () => {
     const input = await fetchMonthlyReportInput(database, getReportInputRange(today));
     const html = renderReportHtml(buildMonthlyReport(input, today), locale);
-    const name = `mood-journal-report-${monthStart.slice(0, 'YYYY-MM'.length)}.pdf`;
+    const name = `mood-journal-report-${month.start.slice(0, 'YYYY-MM'.length)}.pdf`;
     await systemUiTracker.track(() => documentService.sharePdf({ name, html }));
   }, t('dataTransfer.fileFailed'));
 
@@ -37,8 +41,9 @@ export function MonthlyReportSection(): ReactNode {
       <ButtonRow
         icon={FileText}
         title={t('monthlyReport.title')}
-        description={t('monthlyReport.rowDescription', {
-          month: formatter.formatDate(monthStart, 'monthAndYear'),
+        description={t(`monthlyReport.${isMonthEmpty ? 'emptyRowDescription' : 'rowDescription'}`, {
+          month: formatter.formatDate(month.start, 'monthAndYear'),
+          date: formatter.formatDate(getMonthRange(today, 1).start, 'monthAndDay'),
         })}
         trailing={isPaid ? undefined : <ProBadge />}
         isPending={shareReport.isPending}

@@ -2,6 +2,7 @@ import type { Translation } from '../../translation';
 
 export const monthlyReport: Translation['monthlyReport'] = {
   title: 'Monatsbericht',
+  emptyRowDescription: 'Keine Check-ins im {{month}}. Ab {{date}} gibt es den nächsten Bericht.',
   rowDescription: 'PDF für {{month}}, ohne Tagebuchtext',
   loggedDays: 'Stimmung an {{logged}} von {{total}} Tagen eingetragen',
   noMoods: 'In diesem Monat wurde keine Stimmung eingetragen.',

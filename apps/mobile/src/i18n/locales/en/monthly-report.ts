@@ -1,5 +1,6 @@
 export const monthlyReport = {
   title: 'Monthly report',
+  emptyRowDescription: 'No check-ins in {{month}}. The next report will be ready on {{date}}.',
   rowDescription: 'A PDF of {{month}}, without journal text',
   loggedDays: 'Mood logged on {{logged}} of {{total}} days',
   noMoods: 'No mood was logged this month.',

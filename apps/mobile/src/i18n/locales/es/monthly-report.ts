@@ -2,6 +2,8 @@ import type { Translation } from '../../translation';
 
 export const monthlyReport: Translation['monthlyReport'] = {
   title: 'Informe mensual',
+  emptyRowDescription:
+    'No hay registros en {{month}}. El {{date}} estará listo el próximo informe.',
   rowDescription: 'PDF de {{month}}, sin el texto del diario',
   loggedDays: 'Ánimo registrado en {{logged}} de {{total}} días',
   noMoods: 'Este mes no se registró el ánimo.',

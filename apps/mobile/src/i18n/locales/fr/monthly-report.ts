@@ -2,6 +2,8 @@ import type { Translation } from '../../translation';
 
 export const monthlyReport: Translation['monthlyReport'] = {
   title: 'Rapport mensuel',
+  emptyRowDescription:
+    'Aucune humeur notée en {{month}}. Le {{date}}, le prochain rapport sera prêt.',
   rowDescription: 'PDF pour {{month}}, sans le texte du journal',
   loggedDays: 'Jours avec une humeur notée : {{logged}} sur {{total}}',
   noMoods: 'Aucune humeur n’a été notée pour ce mois.',

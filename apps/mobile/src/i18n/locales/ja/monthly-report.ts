@@ -2,6 +2,8 @@ import type { TranslationWithoutSingular } from '../../translation';
 
 export const monthlyReport: TranslationWithoutSingular['monthlyReport'] = {
   title: '月間レポート',
+  emptyRowDescription:
+    '{{month}}は気分の記録がありません。次のレポートは{{date}}から作成できます。',
   rowDescription: '{{month}}のPDF（日記の本文は含みません）',
   loggedDays: '{{total}}日のうち{{logged}}日、気分を記録',
   noMoods: 'この月は気分の記録がありません。',

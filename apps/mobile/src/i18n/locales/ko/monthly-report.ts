@@ -2,6 +2,7 @@ import type { TranslationWithoutSingular } from '../../translation';
 
 export const monthlyReport: TranslationWithoutSingular['monthlyReport'] = {
   title: '월간 리포트',
+  emptyRowDescription: '{{month}}에는 기분 기록이 없어요. 다음 리포트는 {{date}}에 나와요.',
   rowDescription: '{{month}} PDF, 일기 내용 제외',
   loggedDays: '{{total}}일 중 {{logged}}일 기분 기록',
   noMoods: '이달에는 기분 기록이 없어요.',

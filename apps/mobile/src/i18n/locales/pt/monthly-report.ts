@@ -2,6 +2,8 @@ import type { Translation } from '../../translation';
 
 export const monthlyReport: Translation['monthlyReport'] = {
   title: 'Relatório mensal',
+  emptyRowDescription:
+    'Não há registros em {{month}}. Em {{date}} fica pronto o próximo relatório.',
   rowDescription: 'PDF de {{month}}, sem o texto do diário',
   loggedDays: 'Humor registrado em {{logged}} de {{total}} dias',
   noMoods: 'Nenhum humor foi registrado neste mês.',

@@ -2,6 +2,7 @@ import type { TranslationWithoutSingular } from '../../translation';
 
 export const monthlyReport: TranslationWithoutSingular['monthlyReport'] = {
   title: '月度报告',
+  emptyRowDescription: '{{month}}没有心情记录。下一份报告可在{{date}}生成。',
   rowDescription: '{{month}}的 PDF，不含日记内容',
   loggedDays: '{{total}} 天中有 {{logged}} 天记录了心情',
   noMoods: '这个月没有心情记录。',
