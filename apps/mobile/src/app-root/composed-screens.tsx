@@ -10,7 +10,9 @@ import { HealthSection } from '../features/health/health-section';
 import { AiSection } from '../features/insight-feed/ai-section';
 import { InsightCards } from '../features/insight-feed/insight-cards';
 import { LatestInsight } from '../features/insight-feed/latest-insight';
+import { RecentInsights } from '../features/insight-feed/recent-insights';
 import { HiddenBySupportCard, SupportCard } from '../features/insight-feed/support-card';
+import { FirstWeekProgress } from '../features/insights/first-week-progress';
 import { InsightsScreen } from '../features/insights/insights-screen';
 import { MonthlyReportSection } from '../features/monthly-report/monthly-report-section';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
@@ -37,6 +39,12 @@ export function ComposedTodayScreen(): ReactNode {
   return (
     <TodayScreen
       notice={<SupportCard />}
+      insights={
+        <>
+          <FirstWeekProgress />
+          <RecentInsights />
+        </>
+      }
       footer={
         <HiddenBySupportCard>
           <BackupReminderCard />

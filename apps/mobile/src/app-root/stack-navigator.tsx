@@ -9,6 +9,7 @@ import { HabitDetailScreen } from '../features/habits/habit-detail-screen';
 import { HabitFormScreen } from '../features/habits/habit-form-screen';
 import { ImportScreen } from '../features/import/import-screen';
 import { InsightHistoryScreen } from '../features/insight-feed/insight-history-screen';
+import { CalendarScreen } from '../features/insights/calendar-screen';
 import { DayDetailScreen } from '../features/insights/day-detail-screen';
 import { PatternDetailScreen } from '../features/insights/pattern-detail-screen';
 import { JournalEditorScreen } from '../features/journal/journal-editor-screen';
@@ -62,6 +63,7 @@ export function StackNavigator(): ReactNode {
           <Stack.Screen name="HabitForm" component={HabitFormScreen} />
           <Stack.Screen name="HabitDetail" component={HabitDetailScreen} />
           <Stack.Screen name="Challenges" component={ChallengesScreen} />
+          <Stack.Screen name="Calendar" component={CalendarScreen} />
           <Stack.Screen name="DayDetail" component={DayDetailScreen} />
           <Stack.Screen name="PatternDetail" component={PatternDetailScreen} />
           <Stack.Screen name="InsightHistory" component={InsightHistoryScreen} />

@@ -7,7 +7,7 @@ import type {
 import type { PickedDocument } from '../services/document-service';
 
 export type TabParamList = {
-  Today: undefined;
+  Today: { date?: LocalDate } | undefined;
   Habits: undefined;
   Insights: undefined;
   Settings: undefined;
@@ -24,6 +24,7 @@ export type StackParamList = {
   HabitForm: { habitId?: string; initialInput?: HabitInput } | undefined;
   HabitDetail: { habitId: string };
   Challenges: undefined;
+  Calendar: undefined;
   DayDetail: { date: LocalDate };
   PatternDetail: { factorId: string; range: DateRange };
   InsightHistory: undefined;

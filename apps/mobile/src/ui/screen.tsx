@@ -1,5 +1,5 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,11 +32,13 @@ interface FooterProps {
 export function ScrollScreen({
   children,
   footer,
-}: FooterProps & { children: ReactNode }): ReactNode {
+  ref,
+}: FooterProps & { children: ReactNode; ref?: Ref<ScrollView> }): ReactNode {
   const bottomPadding = useBottomPadding();
   return (
     <KeyboardSafeView>
       <ScrollView
+        ref={ref}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
       >

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { deleteMoodEntry } from '../../src/database/mood-entries';
 import { updateSettings } from '../../src/database/settings';
 import type { FakeServices } from '../fakes/fake-services';
 import {
@@ -8,7 +9,7 @@ import {
   SIX_DAYS,
 } from '../insight-records';
 import { renderApp } from '../render-app';
-import { flushUpdates, pressButton, pressControl, resumeApp } from '../user-actions';
+import { advanceTime, flushUpdates, pressButton, pressControl, resumeApp } from '../user-actions';
 
 const TEMPLATE_TEXT =
   'On days you completed “Run”, your mood averaged 2.2 points higher (4 days with, 3 without). That could still be chance, so we’ll keep checking.';
@@ -75,14 +76,24 @@ describe('first insight', () => {
     expect(await fetchAllInsights(app.database)).toMatchObject([{ text: AI_TEXT }]);
   });
 
-  it('is fixed at once for an imported diary', async () => {
+  it('is updated on the day of an import', async () => {
     const { database } = await renderApp({
       records: { moodEntries: buildConsecutiveEntries('2026-12-01', Array(15).fill(3)) },
     });
 
     await saveCheckIn('Great');
 
-    expect(await fetchAllInsights(database)).toMatchObject([{ periodEnd: '2026-12-15' }]);
+    expect(await fetchAllInsights(database)).toMatchObject([{ periodEnd: '2027-01-06' }]);
+  });
+
+  it('is updated when a check-in is removed on day 7', async () => {
+    const { database } = await renderApp({ records: SEVEN_DAYS });
+
+    await flushUpdates(() => deleteMoodEntry(database, '2026-12-31'));
+
+    expect(await fetchAllInsights(database)).toMatchObject([
+      { text: expect.stringContaining('2.0 points higher (3 days with, 3 without)') },
+    ]);
   });
 
   it('shows its template after a change of language', async () => {
@@ -94,6 +105,54 @@ describe('first insight', () => {
     expect(
       screen.getByText(/^An Tagen mit der Gewohnheit „Run“ .+ 2,2 Punkte höher/),
     ).toBeVisible();
+  });
+});
+
+describe('Today', () => {
+  it('shows the progress toward the first insight', async () => {
+    await renderApp({ records: SIX_DAYS });
+
+    expect(screen.getByRole('progressbar', { name: '6/7 days logged' })).toBeVisible();
+  });
+
+  it('shows no progress if a check-in is removed after the first insight', async () => {
+    const { database } = await renderApp({ records: SEVEN_DAYS });
+
+    await flushUpdates(() => deleteMoodEntry(database, '2026-12-31'));
+
+    expect(screen.queryByText('6/7 days logged')).toBeNull();
+  });
+
+  it('shows the first insight when day 7 is logged', async () => {
+    await renderApp({ records: SIX_DAYS });
+
+    await saveCheckIn('Okay');
+
+    expect(screen.getByText(AI_TEXT)).toBeVisible();
+  });
+
+  it('opens Insights from the first insight', async () => {
+    await renderApp({ records: SEVEN_DAYS });
+
+    await pressButton(/Your first insight/);
+
+    expect(screen.getByRole('heading', { name: 'Last 28 days' })).toBeVisible();
+  });
+
+  it('omits the first insight after two days', async () => {
+    const app = await renderApp({ records: SEVEN_DAYS });
+
+    await resumeApp(app, '2027-01-08T09:00');
+
+    expect(screen.queryByText('Your first insight')).toBeNull();
+  });
+
+  it("shows a subscriber the day's coaching", async () => {
+    await renderApp({ records: SIX_DAYS, isPaid: true });
+
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: /Daily coaching/ })).toBeVisible();
   });
 });
 

@@ -1,4 +1,10 @@
-import { type DateRange, getTrailingRange, listDates, type LocalDate } from '../local-date';
+import {
+  type DateRange,
+  getMonthRange,
+  getTrailingRange,
+  listDates,
+  type LocalDate,
+} from '../local-date';
 import type { MoodEntry, MoodScore } from '../mood';
 
 const HEATMAP_DAY_COUNT = 28;
@@ -11,6 +17,17 @@ export interface HeatmapCell {
 
 export function getHeatmapRange(today: LocalDate): DateRange {
   return getTrailingRange(today, HEATMAP_DAY_COUNT);
+}
+
+/** Returns the months back to that of `earliestDate`, newest first. The first ends on `today`. */
+export function listCalendarMonths(earliestDate: LocalDate, today: LocalDate): DateRange[] {
+  const months = [{ start: getMonthRange(today).start, end: today }];
+  let month = getMonthRange(today, -1);
+  while (month.end >= earliestDate) {
+    months.push(month);
+    month = getMonthRange(month.start, -1);
+  }
+  return months;
 }
 
 /** Returns one cell for each date of `range`, oldest first. */

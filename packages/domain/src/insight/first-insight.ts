@@ -6,9 +6,6 @@ import { createInsightDraft, type InsightDraft } from './statement';
 
 export const FIRST_INSIGHT_DAY_COUNT = 7;
 
-/** Six earlier days and the eight editable ones. Only an import or a restore adds more in a day. */
-export const MAX_MANUAL_FIRST_INSIGHT_DAY_COUNT = 14;
-
 /** The first insight follows its statistic until the day of its creation ends. */
 export function isFirstInsightFixed(insight: Insight, today: LocalDate): boolean {
   return toLocalDate(new Date(insight.createdAt)) !== today;
@@ -16,11 +13,14 @@ export function isFirstInsightFixed(insight: Insight, today: LocalDate): boolean
 
 /**
  * Returns the logged part of the analysis range, extended to `FIRST_INSIGHT_DAY_COUNT` logged days,
- * or null if `loggedDates`, which is ordered newest first, has fewer.
+ * or null if `loggedDates`, which is ordered newest first, has fewer than `minDayCount`.
  */
-export function getFirstInsightPeriod(loggedDates: LocalDate[]): DateRange | null {
+export function getFirstInsightPeriod(
+  loggedDates: LocalDate[],
+  minDayCount = FIRST_INSIGHT_DAY_COUNT,
+): DateRange | null {
   const [end] = loggedDates;
-  if (!end || loggedDates.length < FIRST_INSIGHT_DAY_COUNT) {
+  if (!end || loggedDates.length < minDayCount) {
     return null;
   }
   const analysisStart = getAnalysisRange(end).start;

@@ -14,6 +14,7 @@ export * from './insight';
 export * from './journal-prompt';
 export { MIN_PERIOD_DAY_COUNT } from './period-summary';
 export { getRankingInputRange } from './rank-candidates';
+export * from './recent-insight';
 export * from './retry-state';
 export {
   type InsightContent,

@@ -4,6 +4,7 @@ import {
   draftCoaching,
   draftFirstInsight,
   draftWeeklyInsight,
+  FIRST_INSIGHT_DAY_COUNT,
   getCoachingPeriod,
   getFirstInsightPeriod,
   getLastCompleteWeek,
@@ -11,7 +12,6 @@ import {
   type InsightDraft,
   isFirstInsightFixed,
   type LocalDate,
-  MAX_MANUAL_FIRST_INSIGHT_DAY_COUNT,
   MIN_PERIOD_DAY_COUNT,
   toLocalDate,
   WEEKLY_HISTORY_LENGTH,
@@ -19,11 +19,7 @@ import {
 import { fetchAnalysisInput } from '../../database/analysis-input';
 import type { Database } from '../../database/database';
 import { fetchInsight, fetchLatestInsights, prepareSaveInsight } from '../../database/insights';
-import {
-  fetchLatestLoggedDates,
-  fetchLatestMoodEntries,
-  fetchMoodEntries,
-} from '../../database/mood-entries';
+import { fetchLatestLoggedDates, fetchMoodEntries } from '../../database/mood-entries';
 import { fetchSettings } from '../../database/settings';
 import { writeChanges } from '../../database/write-records';
 import { composeInsightText } from '../../i18n/insight-text';
@@ -67,14 +63,13 @@ function saveDraft(
 
 async function loadFirstDraft(database: Database, today: LocalDate): Promise<InsightDraft | null> {
   const [storedInsight] = await fetchLatestInsights(database, ['first'], 1);
-  if (
-    storedInsight &&
-    (isFirstInsightFixed(storedInsight, today) || (await hasImportedDays(database)))
-  ) {
+  if (storedInsight && isFirstInsightFixed(storedInsight, today)) {
     return null;
   }
   const period = getFirstInsightPeriod(
     await fetchLatestLoggedDates(database, today, ANALYSIS_DAY_COUNT),
+    // An existing insight also follows the removal of a check-in.
+    storedInsight ? MIN_PERIOD_DAY_COUNT : FIRST_INSIGHT_DAY_COUNT,
   );
   if (!period) {
     return null;
@@ -87,12 +82,6 @@ async function loadFirstDraft(database: Database, today: LocalDate): Promise<Ins
     return null;
   }
   return { ...draft, id: storedInsight?.id ?? draft.id };
-}
-
-/** An imported diary has no day 7, and updating its first insight would analyze a year per tick. */
-async function hasImportedDays(database: Database): Promise<boolean> {
-  const entries = await fetchLatestMoodEntries(database, MAX_MANUAL_FIRST_INSIGHT_DAY_COUNT + 1);
-  return entries.length > MAX_MANUAL_FIRST_INSIGHT_DAY_COUNT;
 }
 
 async function loadWeeklyDraft(database: Database, today: LocalDate): Promise<InsightDraft | null> {

@@ -1,13 +1,21 @@
-import type { JournalEntry, MoodEntry, MoodTag } from '@mood-habit-journal/domain';
+import {
+  getEditableRange,
+  isInRange,
+  type JournalEntry,
+  type MoodEntry,
+  type MoodTag,
+} from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeAnalysisInput } from '../../database/analysis-input';
 import { observeJournalEntry } from '../../database/journal-entries';
+import { useToday } from '../../hooks/app-contexts';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useFormatter } from '../../i18n/language-provider';
 import { getMoodLabel } from '../../i18n/mood-label';
 import { listTagLabels } from '../../i18n/tag-label';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes';
+import { useOpenCheckIn } from '../../navigation/use-open-check-in';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -20,15 +28,20 @@ import { DayHabitsCard } from './day-habits-card';
 
 export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>): ReactNode {
   const { date } = route.params;
+  const { t } = useTranslation();
   const records = useFocusedQuery(observeAnalysisInput, { start: date, end: date });
   const journalEntry = useFocusedQuery(observeJournalEntry, date);
+  const isEditable = isInRange(date, getEditableRange(useToday()));
+  const openCheckIn = useOpenCheckIn(date);
   useScreenTitle(useFormatter().formatDate(date, 'full'));
   if (!records || journalEntry === undefined) {
     return <LoadingState />;
   }
+  const [moodEntry] = records.moodEntries;
+  const editLabel = t(moodEntry ? 'insights.day.edit' : 'insights.day.checkIn');
   return (
-    <ScrollScreen>
-      <DayMoodCard entry={records.moodEntries[0]} tags={records.moodTags} />
+    <ScrollScreen footer={isEditable && <Button label={editLabel} onPress={openCheckIn} />}>
+      <DayMoodCard entry={moodEntry} tags={records.moodTags} />
       <DayHabitsCard date={date} habits={records.habits} logs={records.habitLogs} />
       <DayJournalCard entry={journalEntry} />
     </ScrollScreen>

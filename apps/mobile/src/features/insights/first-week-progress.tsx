@@ -1,21 +1,27 @@
 import { FIRST_INSIGHT_DAY_COUNT } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { observeLatestInsights } from '../../database/insights';
 import { observeLatestLoggedDates } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useFocusedQuery } from '../../hooks/use-query';
-import { useAppNavigation } from '../../navigation/routes';
+import { useOpenCheckIn } from '../../navigation/use-open-check-in';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 
-export function FirstWeekProgress(): ReactNode {
+export function FirstWeekProgress({ hasCheckInButton }: { hasCheckInButton?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const today = useToday();
+  const openCheckIn = useOpenCheckIn(today);
+  const firstInsights = useFocusedQuery(observeLatestInsights, ['first'], 1);
   const loggedDates = useFocusedQuery(observeLatestLoggedDates, today, FIRST_INSIGHT_DAY_COUNT);
-  if (!loggedDates || loggedDates.length === FIRST_INSIGHT_DAY_COUNT) {
+  if (
+    !loggedDates ||
+    loggedDates.length === FIRST_INSIGHT_DAY_COUNT ||
+    firstInsights?.length !== 0
+  ) {
     return null;
   }
   const title = t('insights.progress.title', {
@@ -28,11 +34,8 @@ export function FirstWeekProgress(): ReactNode {
       <Text variant="callout" color="textSecondary">
         {t('insights.progress.remaining', { count: FIRST_INSIGHT_DAY_COUNT - loggedDates.length })}
       </Text>
-      {!loggedDates.includes(today) && (
-        <Button
-          label={t('insights.checkIn')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
-        />
+      {hasCheckInButton && !loggedDates.includes(today) && (
+        <Button label={t('insights.checkIn')} onPress={openCheckIn} />
       )}
     </Card>
   );

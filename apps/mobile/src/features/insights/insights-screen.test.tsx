@@ -83,6 +83,51 @@ describe('the heatmap', () => {
   });
 });
 
+describe('the day detail', () => {
+  it.each([
+    [/January 5: /, 'Edit this day', 'Yesterday'],
+    [/December 30: /, 'Log this day', '7 days ago'],
+  ])('of %s opens that day on Today with "%s"', async (cellName, buttonName, expectedTitle) => {
+    await openInsights({ moodEntries: [buildMoodEntry({ date: '2027-01-05' })] });
+    await pressButton(cellName);
+
+    await pressButton(buttonName);
+
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
+  });
+
+  it('opens the same day on Today a second time', async () => {
+    await openInsights();
+    await pressButton(/January 5: /);
+    await pressButton('Log this day');
+    await pressButton('Back to today');
+    await pressButton('Insights');
+    await pressButton(/January 5: /);
+
+    await pressButton('Log this day');
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+  });
+
+  it('offers no check-in before the editable range', async () => {
+    await openInsights();
+
+    await pressButton(/December 29: /);
+
+    expect(screen.getByText('No entry for this day.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Log this day' })).toBeNull();
+  });
+
+  it('opens from the calendar for a day before the heatmap', async () => {
+    await openInsights({ moodEntries: [buildMoodEntry({ date: '2026-12-01', score: 5 })] });
+    await pressButton('Calendar');
+
+    await pressButton('Tuesday, December 1: Great');
+
+    expect(screen.getByRole('heading', { name: 'Great' })).toBeVisible();
+  });
+});
+
 describe('the bars', () => {
   it('show the signed gap, the evidence level and both day counts', async () => {
     await openInsights(buildEarlyRecords());

@@ -26,7 +26,7 @@ export function InsightsScreen({ header, footer }: InsightsScreenProps): ReactNo
     <ScrollScreen>
       <TabHeader title={t('app.tabs.Insights')} />
       {header}
-      <FirstWeekProgress />
+      <FirstWeekProgress hasCheckInButton />
       <HeatmapCard />
       {overview ? <PatternsCard overview={overview} /> : <LoadingState />}
       {footer}

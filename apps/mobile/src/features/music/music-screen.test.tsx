@@ -45,6 +45,16 @@ it('leads to the check-in if today has no mood', async () => {
   expect(screen.getByRole('radio', { name: 'Good' })).toBeVisible();
 });
 
+it("leads to today's check-in if an earlier day was selected", async () => {
+  await renderApp();
+  await pressButton('Previous day');
+  await pressButton('Music for your mood');
+
+  await pressButton('Check in');
+
+  expect(screen.getByRole('heading', { name: 'How are you today?' })).toBeVisible();
+});
+
 it('uses a face that was chosen without pressing Save', async () => {
   await renderApp();
 

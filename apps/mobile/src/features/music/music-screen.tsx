@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { observeMoodEntry } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useFocusedQuery } from '../../hooks/use-query';
-import { useAppNavigation } from '../../navigation/routes';
+import { useOpenCheckIn } from '../../navigation/use-open-check-in';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -14,8 +14,9 @@ import { PlaylistSuggestion } from './playlist-suggestion';
 
 export function MusicScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const moodEntry = useFocusedQuery(observeMoodEntry, useToday());
+  const today = useToday();
+  const openCheckIn = useOpenCheckIn(today);
+  const moodEntry = useFocusedQuery(observeMoodEntry, today);
   useScreenTitle(t('music.title'));
   if (moodEntry === undefined) {
     return <LoadingState />;
@@ -26,10 +27,7 @@ export function MusicScreen(): ReactNode {
   return (
     <ScrollScreen>
       <EmptyState icon={Music} title={t('music.emptyTitle')} message={t('music.emptyMessage')}>
-        <Button
-          label={t('music.checkIn')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Today' })}
-        />
+        <Button label={t('music.checkIn')} onPress={openCheckIn} />
       </EmptyState>
     </ScrollScreen>
   );

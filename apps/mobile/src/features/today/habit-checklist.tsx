@@ -1,4 +1,9 @@
-import { getWritableHabits, isHabitDue, type LocalDate } from '@mood-habit-journal/domain';
+import {
+  FREE_HABIT_LIMIT,
+  getWritableHabits,
+  isHabitDue,
+  type LocalDate,
+} from '@mood-habit-journal/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,6 +48,13 @@ export function HabitChecklist({ date }: { date: LocalDate }): ReactNode {
           isWritable={writableHabits.includes(habit)}
         />
       ))}
+      {dueHabits.some((habit) => !writableHabits.includes(habit)) && (
+        <ButtonRow
+          title={t('today.chooseHabits')}
+          description={t('habits.limit.reached', { limit: FREE_HABIT_LIMIT })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Habits' })}
+        />
+      )}
     </Section>
   );
 }

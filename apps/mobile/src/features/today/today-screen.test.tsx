@@ -1,5 +1,6 @@
 import { buildHabit, buildHabitLog, buildMoodEntry } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
+import { buildNumberedHabits } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, TODAY } from '../../../test/render-app';
 import {
@@ -210,11 +211,16 @@ describe('habit checklist', () => {
     expect(screen.getByText('No habits are planned for this day')).toBeOnTheScreen();
   });
 
+  it('links to the Habits tab if a habit is over the free limit', async () => {
+    await renderApp({ records: { habits: buildNumberedHabits(6) } });
+
+    await pressButton(/Choose your active habits/);
+
+    expect(screen.getByText(/Reorder or archive habits/)).toBeVisible();
+  });
+
   it('writes no log for a habit over the free limit', async () => {
-    const habits = [1, 2, 3, 4, 5, 6].map((sort) =>
-      buildHabit({ id: `${sort}`, name: `Habit ${sort}`, sort }),
-    );
-    const { database } = await renderApp({ records: { habits } });
+    const { database } = await renderApp({ records: { habits: buildNumberedHabits(6) } });
 
     await pressControl('checkbox', /Habit 6/);
 

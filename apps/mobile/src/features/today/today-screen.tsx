@@ -1,9 +1,10 @@
 import type { LocalDate } from '@mood-habit-journal/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Music from 'lucide-react-native/icons/music';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useToday } from '../../hooks/app-contexts';
+import type { ScrollView } from 'react-native';
+import { useToday } from '../../hooks/app-contexts';
 import { useAppNavigation } from '../../navigation/routes';
 import { Column } from '../../ui/layout';
 import { ButtonRow } from '../../ui/list-row';
@@ -14,20 +15,23 @@ import { DayHeader } from './day-header';
 import { HabitChecklist } from './habit-checklist';
 import { JournalCard } from './journal-card';
 import { useCheckInDraft } from './use-check-in-draft';
+import { useDateRequestListener } from './use-date-request-listener';
 
 interface TodayScreenProps {
   /** Shown above the check-in. */
   notice: ReactNode;
+  /** Shown below the journal card while today is selected. */
+  insights: ReactNode;
   /** Shown last in the scroll. */
   footer: ReactNode;
 }
 
-export function TodayScreen({ notice, footer }: TodayScreenProps): ReactNode {
+export function TodayScreen({ notice, insights, footer }: TodayScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { reminderScheduler } = useServices();
   const navigation = useAppNavigation();
   const today = useToday();
   const draftState = useCheckInDraft();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [selection, setSelection] = useState({ date: today, selectedOn: today });
 
   const selectedDate = selection.selectedOn === today ? selection.date : today;
@@ -39,12 +43,13 @@ export function TodayScreen({ notice, footer }: TodayScreenProps): ReactNode {
     }
   }
 
-  // A tap on a reminder opens today, even if an earlier day was selected.
-  const handleReminderTap = useEffectEvent(() => void selectDate(today));
-  useEffect(() => reminderScheduler.subscribe(() => handleReminderTap()), [reminderScheduler]);
+  useDateRequestListener((requestedDate) => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    void selectDate(requestedDate);
+  });
 
   return (
-    <ScrollScreen>
+    <ScrollScreen ref={scrollViewRef}>
       <DayHeader date={date} onSelectDate={selectDate} />
       {notice}
       <Column key={date} gap="lg">
@@ -52,6 +57,7 @@ export function TodayScreen({ notice, footer }: TodayScreenProps): ReactNode {
         <HabitChecklist date={date} />
         <JournalCard date={date} />
       </Column>
+      {date === today && insights}
       <Section>
         <ButtonRow
           icon={BookOpen}

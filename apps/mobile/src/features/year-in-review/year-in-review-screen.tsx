@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { observeLoggedYears } from '../../database/mood-entries';
 import { useToday } from '../../hooks/app-contexts';
 import { useQuery } from '../../hooks/use-query';
-import { useAppNavigation } from '../../navigation/routes';
+import { useOpenCheckIn } from '../../navigation/use-open-check-in';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
@@ -17,8 +17,9 @@ import { YearCards } from './year-cards';
 
 export function YearInReviewScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const years = useQuery(observeLoggedYears, useToday());
+  const today = useToday();
+  const openCheckIn = useOpenCheckIn(today);
+  const years = useQuery(observeLoggedYears, today);
   const [pickedYear, setPickedYear] = useState<number>();
   useScreenTitle(t('yearInReview.title'));
   if (!years) {
@@ -33,10 +34,7 @@ export function YearInReviewScreen(): ReactNode {
           title={t('yearInReview.emptyTitle')}
           message={t('yearInReview.emptyMessage')}
         >
-          <Button
-            label={t('insights.checkIn')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Today' })}
-          />
+          <Button label={t('insights.checkIn')} onPress={openCheckIn} />
         </EmptyState>
       </ScrollScreen>
     );

@@ -3,6 +3,7 @@ import type { Translation } from '../../translation';
 export const challenges: Translation['challenges'] = {
   title: 'Challenges',
   summary: 'Fünf kleine Ziele in deinem Tempo',
+  activeCount: '{{activeCount}} aktiv',
   introduction: 'Ab dem Start zählen die Tage automatisch.',
   name: {
     mood_streak: 'Eine Woche am Stück',

@@ -12,7 +12,7 @@ export const insightFeed: Translation['insightFeed'] = {
     coaching: 'Jeden Tag ein kleiner Vorschlag, passend zu den letzten sieben Tagen.',
   },
   notEnoughData:
-    'Für letzte Woche gibt es zu wenige Daten. Trage deine Stimmung diese Woche an mindestens {{dayCount}} Tagen ein, dann kommt am Montag deine Erkenntnis.',
+    'Für letzte Woche gibt es zu wenige Daten. Trage deine Stimmung diese Woche an mindestens {{dayCount}} Tagen ein, dann kommt am Montag deine Erkenntnis. Nachgetragene Tage zählen mit.',
   nextWeekly: 'Die Erkenntnis zur letzten Woche steht ganz oben. Die nächste kommt am Montag.',
   preparing: 'Die letzten Tage werden ausgewertet …',
   failed: 'Der KI-Text ist gerade nicht verfügbar.',

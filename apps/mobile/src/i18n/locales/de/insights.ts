@@ -9,6 +9,7 @@ export const insights: Translation['insights'] = {
       'Noch {{count}} Tage mit Check-in bis zu deiner ersten Erkenntnis. Pausen dazwischen sind in Ordnung.',
   },
   heatmapTitle: 'Letzte 28 Tage',
+  calendar: 'Kalender',
   noCheckIns: 'Keine Check-ins',
   scoreSummary_one: '{{count}} Tag eingetragen, Stimmung {{average}}',
   scoreSummary_other: '{{count}} Tage eingetragen, Stimmung im Schnitt {{average}}',
@@ -78,6 +79,8 @@ export const insights: Translation['insights'] = {
       'Grundlage sind deine Check-ins vom {{start}} bis zum {{end}} auf einer Skala von 1 bis 5. Die Zahlen sind gerundet. Ein Muster zeigt, was zusammen auftritt, nicht die Ursache.',
   },
   day: {
+    edit: 'Diesen Tag bearbeiten',
+    checkIn: 'Diesen Tag eintragen',
     habitDone: '{{name}}: erledigt',
     habitNotDone: '{{name}}: nicht erledigt',
     journal: 'Tagebuch',

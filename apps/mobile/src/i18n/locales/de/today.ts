@@ -21,6 +21,7 @@ export const today: Translation['today'] = {
   habitsTitle: 'Gewohnheiten',
   addFirstHabit: 'Erste Gewohnheit anlegen',
   addFirstHabitHint: 'Sieh, was zu deinen guten Tagen gehört',
+  chooseHabits: 'Aktive Gewohnheiten wählen',
   noHabitsDue: 'Für diesen Tag ist nichts geplant',
   music: 'Musik für deine Stimmung',
 };

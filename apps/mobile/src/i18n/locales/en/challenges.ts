@@ -1,6 +1,7 @@
 export const challenges = {
   title: 'Challenges',
   summary: 'Five small goals, at your own pace',
+  activeCount: '{{activeCount}} in progress',
   introduction: 'Days count automatically once you start.',
   name: {
     mood_streak: 'A week in a row',

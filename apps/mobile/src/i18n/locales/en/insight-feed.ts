@@ -10,7 +10,7 @@ export const insightFeed = {
     coaching: 'One small suggestion each day, based on your last seven days.',
   },
   notEnoughData:
-    'Not enough data for last week. Log your mood on at least {{dayCount}} days this week, and your insight arrives on Monday.',
+    'Not enough data for last week. Log your mood on at least {{dayCount}} days this week, and your insight arrives on Monday. Days you fill in later count too.',
   nextWeekly: 'Last week’s insight is at the top of this page. The next one arrives on Monday.',
   preparing: 'Looking at your recent days…',
   failed: 'AI wording isn’t available right now.',

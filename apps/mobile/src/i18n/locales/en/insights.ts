@@ -7,6 +7,7 @@ export const insights = {
       'Log {{count}} more days to get your first insight. They don’t have to be in a row.',
   },
   heatmapTitle: 'Last 28 days',
+  calendar: 'Calendar',
   noCheckIns: 'No check-ins',
   scoreSummary_one: '{{count}} day logged, mood {{average}}',
   scoreSummary_other: '{{count}} days logged, average mood {{average}}',
@@ -76,6 +77,8 @@ export const insights = {
       'Based on your check-ins from {{start}} to {{end}}, on a scale of 1 to 5. Numbers are rounded. A pattern shows what goes together, not what causes what.',
   },
   day: {
+    edit: 'Edit this day',
+    checkIn: 'Log this day',
     habitDone: '{{name}}: done',
     habitNotDone: '{{name}}: not done',
     journal: 'Journal',

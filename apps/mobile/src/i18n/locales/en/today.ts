@@ -19,6 +19,7 @@ export const today = {
   habitsTitle: 'Habits',
   addFirstHabit: 'Add your first habit',
   addFirstHabitHint: 'See what goes with your better days',
+  chooseHabits: 'Choose your active habits',
   noHabitsDue: 'No habits are planned for this day',
   music: 'Music for your mood',
 };

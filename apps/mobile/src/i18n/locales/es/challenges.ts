@@ -3,6 +3,7 @@ import type { Translation } from '../../translation';
 export const challenges: Translation['challenges'] = {
   title: 'Retos',
   summary: 'Cinco pequeñas metas, a tu ritmo',
+  activeCount: '{{activeCount}} en curso',
   introduction: 'El progreso se cuenta automáticamente desde el día en que empiezas.',
   name: {
     mood_streak: 'Una semana seguida',

@@ -12,7 +12,7 @@ export const insightFeed: Translation['insightFeed'] = {
     coaching: 'Una pequeña sugerencia al día, según tus últimos siete días.',
   },
   notEnoughData:
-    'No hay datos suficientes de la semana pasada. Registra tu ánimo al menos {{dayCount}} días esta semana y tu hallazgo llegará el lunes.',
+    'No hay datos suficientes de la semana pasada. Registra tu ánimo al menos {{dayCount}} días esta semana y tu hallazgo llegará el lunes. También cuentan los días que añadas después.',
   nextWeekly:
     'El hallazgo de la semana pasada está al principio de esta página. El próximo llega el lunes.',
   preparing: 'Revisando los últimos días…',

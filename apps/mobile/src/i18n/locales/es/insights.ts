@@ -9,6 +9,7 @@ export const insights: Translation['insights'] = {
       'Registra {{count}} días más para ver tu primer hallazgo. No tienen que ser seguidos.',
   },
   heatmapTitle: 'Últimos 28 días',
+  calendar: 'Calendario',
   noCheckIns: 'Sin registros',
   scoreSummary_one: '{{count}} día registrado, ánimo de {{average}}',
   scoreSummary_other: '{{count}} días registrados, ánimo medio de {{average}}',
@@ -78,6 +79,8 @@ export const insights: Translation['insights'] = {
       'Según tus registros del {{start}} al {{end}}, en una escala de 1 a 5. Las cifras están redondeadas. Un patrón muestra qué coincide, no cuál es la causa.',
   },
   day: {
+    edit: 'Editar este día',
+    checkIn: 'Registrar este día',
     habitDone: '{{name}}: cumplido',
     habitNotDone: '{{name}}: sin cumplir',
     journal: 'Diario',

@@ -21,6 +21,7 @@ export const today: Translation['today'] = {
   habitsTitle: 'Hábitos',
   addFirstHabit: 'Añade tu primer hábito',
   addFirstHabitHint: 'Descubre qué acompaña a tus mejores días',
+  chooseHabits: 'Elige tus hábitos activos',
   noHabitsDue: 'No hay hábitos previstos para este día',
   music: 'Música para tu ánimo',
 };

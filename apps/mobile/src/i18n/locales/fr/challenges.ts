@@ -3,6 +3,7 @@ import type { Translation } from '../../translation';
 export const challenges: Translation['challenges'] = {
   title: 'Défis',
   summary: 'Cinq petits objectifs, à votre rythme',
+  activeCount: '{{activeCount}} en cours',
   introduction: 'Votre progression est comptée automatiquement dès le premier jour.',
   name: {
     mood_streak: 'Une semaine d’affilée',

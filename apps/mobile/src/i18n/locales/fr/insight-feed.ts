@@ -12,7 +12,7 @@ export const insightFeed: Translation['insightFeed'] = {
     coaching: 'Une petite suggestion par jour, d’après les sept derniers jours.',
   },
   notEnoughData:
-    'Pas assez de données pour la semaine dernière. Notez votre humeur au moins {{dayCount}} jours cette semaine, et votre observation arrivera lundi.',
+    'Pas assez de données pour la semaine dernière. Notez votre humeur au moins {{dayCount}} jours cette semaine, et votre observation arrivera lundi. Les jours ajoutés après coup comptent aussi.',
   nextWeekly:
     'L’observation de la semaine dernière est en haut de cette page. La prochaine arrive lundi.',
   preparing: 'Analyse des derniers jours…',

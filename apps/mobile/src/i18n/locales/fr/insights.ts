@@ -9,6 +9,7 @@ export const insights: Translation['insights'] = {
       'Encore {{count}} jours à noter avant votre première observation, pas forcément d’affilée.',
   },
   heatmapTitle: '28 derniers jours',
+  calendar: 'Calendrier',
   noCheckIns: 'Aucune humeur notée',
   scoreSummary_one: '{{count}} jour noté, humeur de {{average}}',
   scoreSummary_other: '{{count}} jours notés, humeur moyenne de {{average}}',
@@ -79,6 +80,8 @@ export const insights: Translation['insights'] = {
       'D’après vos humeurs notées du {{start}} au {{end}}, sur une échelle de 1 à 5. Les chiffres sont arrondis. Un lien montre ce qui va ensemble, pas une cause.',
   },
   day: {
+    edit: 'Modifier cette journée',
+    checkIn: 'Noter cette journée',
     habitDone: '{{name}} : fait',
     habitNotDone: '{{name}} : non fait',
     journal: 'Journal',

@@ -21,6 +21,7 @@ export const today: Translation['today'] = {
   habitsTitle: 'Habitudes',
   addFirstHabit: 'Ajouter une première habitude',
   addFirstHabitHint: 'Voyez ce qui accompagne vos meilleurs jours',
+  chooseHabits: 'Choisir vos habitudes actives',
   noHabitsDue: 'Aucune habitude prévue ce jour-là',
   music: 'Musique selon votre humeur',
 };

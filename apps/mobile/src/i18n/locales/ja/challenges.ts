@@ -3,6 +3,7 @@ import type { TranslationWithoutSingular } from '../../translation';
 export const challenges: TranslationWithoutSingular['challenges'] = {
   title: 'チャレンジ',
   summary: '自分のペースで取り組む5つの小さな目標',
+  activeCount: '{{activeCount}}件に挑戦中',
   introduction: '始めた日から、進み具合が自動で記録されます。',
   name: {
     mood_streak: '1週間連続',

@@ -12,7 +12,7 @@ export const insightFeed: TranslationWithoutSingular['insightFeed'] = {
     coaching: '直近7日間をもとに、小さな提案を毎日ひとつお届けします。',
   },
   notEnoughData:
-    '先週は記録が足りませんでした。今週{{dayCount}}日以上気分を記録すると、月曜日に気づきが届きます。',
+    '先週は記録が足りませんでした。今週{{dayCount}}日以上気分を記録すると、月曜日に気づきが届きます。あとから記録した日も含まれます。',
   nextWeekly: '先週の気づきは、この画面のいちばん上にあります。次は月曜日に届きます。',
   preparing: '最近の記録を確認しています…',
   failed: '現在、AIの文章を取得できません。',

@@ -8,6 +8,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
       'あと{{count}}日記録すると、最初の気づきが届きます。連続でなくても大丈夫です。',
   },
   heatmapTitle: '過去28日間',
+  calendar: 'カレンダー',
   noCheckIns: '記録なし',
   scoreSummary_other: '{{count}}日分の記録、気分の平均は{{average}}',
   daysWith_other: 'ありの日 {{count}}日',
@@ -74,6 +75,8 @@ export const insights: TranslationWithoutSingular['insights'] = {
       '{{start}}から{{end}}までの気分の記録（1〜5）に基づいています。数値は四捨五入しています。傾向は関連を示すもので、原因を示すものではありません。',
   },
   day: {
+    edit: 'この日の記録を編集',
+    checkIn: 'この日を記録する',
     habitDone: '{{name}}：達成',
     habitNotDone: '{{name}}：未達成',
     journal: '日記',

@@ -20,6 +20,7 @@ export const today: TranslationWithoutSingular['today'] = {
   habitsTitle: '習慣',
   addFirstHabit: '最初の習慣を追加',
   addFirstHabitHint: '気分のいい日に何をしているかが見えてきます',
+  chooseHabits: '使う習慣を選ぶ',
   noHabitsDue: 'この日に予定している習慣はありません',
   music: '気分に合う音楽',
 };

@@ -3,6 +3,7 @@ import type { TranslationWithoutSingular } from '../../translation';
 export const challenges: TranslationWithoutSingular['challenges'] = {
   title: '챌린지',
   summary: '내 속도로 도전하는 다섯 가지 작은 목표',
+  activeCount: '{{activeCount}}개 진행 중',
   introduction: '시작한 날부터 진행 상황이 자동으로 기록돼요.',
   name: {
     mood_streak: '일주일 연속',

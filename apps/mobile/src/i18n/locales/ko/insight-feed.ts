@@ -12,7 +12,7 @@ export const insightFeed: TranslationWithoutSingular['insightFeed'] = {
     coaching: '지난 7일을 바탕으로 매일 작은 제안을 하나 드려요.',
   },
   notEnoughData:
-    '지난주는 기록이 부족해요. 이번 주에 {{dayCount}}일 이상 기분을 기록하면 월요일에 인사이트가 도착해요.',
+    '지난주는 기록이 부족해요. 이번 주에 {{dayCount}}일 이상 기분을 기록하면 월요일에 인사이트가 도착해요. 나중에 채워 넣은 날도 포함돼요.',
   nextWeekly: '지난주 인사이트는 이 화면 맨 위에 있어요. 다음 인사이트는 월요일에 도착해요.',
   preparing: '최근 기록을 살펴보고 있어요…',
   failed: '지금은 AI 문장을 불러올 수 없어요.',

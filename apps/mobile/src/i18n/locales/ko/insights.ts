@@ -8,6 +8,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
       '{{count}}일만 더 기록하면 첫 인사이트를 볼 수 있어요. 연속이 아니어도 괜찮아요.',
   },
   heatmapTitle: '최근 28일',
+  calendar: '달력',
   noCheckIns: '기록 없음',
   scoreSummary_other: '{{count}}일 기록, 평균 기분 {{average}}점',
   daysWith_other: '해당하는 날 {{count}}일',
@@ -74,6 +75,8 @@ export const insights: TranslationWithoutSingular['insights'] = {
       '{{start}}부터 {{end}}까지의 기분 기록(1~5점)을 바탕으로 했어요. 숫자는 반올림했어요. 패턴은 함께 나타나는 것을 보여 줄 뿐, 원인을 뜻하지는 않아요.',
   },
   day: {
+    edit: '이날 기록 수정',
+    checkIn: '이날 기록하기',
     habitDone: '{{name}}: 완료',
     habitNotDone: '{{name}}: 하지 않음',
     journal: '일기',

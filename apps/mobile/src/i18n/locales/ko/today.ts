@@ -20,6 +20,7 @@ export const today: TranslationWithoutSingular['today'] = {
   habitsTitle: '습관',
   addFirstHabit: '첫 습관 추가하기',
   addFirstHabitHint: '기분 좋은 날에 무엇이 함께하는지 알아보세요',
+  chooseHabits: '사용할 습관 고르기',
   noHabitsDue: '이날 예정된 습관이 없어요',
   music: '기분에 맞는 음악',
 };

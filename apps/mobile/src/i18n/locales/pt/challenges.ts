@@ -3,6 +3,7 @@ import type { Translation } from '../../translation';
 export const challenges: Translation['challenges'] = {
   title: 'Desafios',
   summary: 'Cinco pequenas metas, no seu ritmo',
+  activeCount: '{{activeCount}} em andamento',
   introduction: 'O progresso é contado automaticamente desde o dia em que você começa.',
   name: {
     mood_streak: 'Uma semana seguida',

@@ -12,7 +12,7 @@ export const insightFeed: Translation['insightFeed'] = {
     coaching: 'Uma pequena sugestão por dia, com base nos seus últimos sete dias.',
   },
   notEnoughData:
-    'Não há dados suficientes da semana passada. Registre seu humor em pelo menos {{dayCount}} dias desta semana e sua descoberta chega na segunda.',
+    'Não há dados suficientes da semana passada. Registre seu humor em pelo menos {{dayCount}} dias desta semana e sua descoberta chega na segunda. Os dias preenchidos depois também contam.',
   nextWeekly:
     'A descoberta da semana passada está no topo desta página. A próxima chega na segunda.',
   preparing: 'Analisando os últimos dias…',

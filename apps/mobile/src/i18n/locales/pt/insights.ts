@@ -9,6 +9,7 @@ export const insights: Translation['insights'] = {
       'Registre mais {{count}} dias para ver sua primeira descoberta. Não precisam ser seguidos.',
   },
   heatmapTitle: 'Últimos 28 dias',
+  calendar: 'Calendário',
   noCheckIns: 'Sem registros',
   scoreSummary_one: '{{count}} dia registrado, humor de {{average}}',
   scoreSummary_other: '{{count}} dias registrados, humor médio de {{average}}',
@@ -78,6 +79,8 @@ export const insights: Translation['insights'] = {
       'Com base nos seus registros de {{start}} a {{end}}, em uma escala de 1 a 5. Os números são arredondados. Um padrão mostra o que acontece junto, não qual é a causa.',
   },
   day: {
+    edit: 'Editar este dia',
+    checkIn: 'Registrar este dia',
     habitDone: '{{name}}: feito',
     habitNotDone: '{{name}}: não feito',
     journal: 'Diário',

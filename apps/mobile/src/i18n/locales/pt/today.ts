@@ -21,6 +21,7 @@ export const today: Translation['today'] = {
   habitsTitle: 'Hábitos',
   addFirstHabit: 'Adicione seu primeiro hábito',
   addFirstHabitHint: 'Veja o que acompanha seus melhores dias',
+  chooseHabits: 'Escolha seus hábitos ativos',
   noHabitsDue: 'Nenhum hábito planejado para este dia',
   music: 'Música para o seu humor',
 };

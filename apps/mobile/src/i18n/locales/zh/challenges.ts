@@ -3,6 +3,7 @@ import type { TranslationWithoutSingular } from '../../translation';
 export const challenges: TranslationWithoutSingular['challenges'] = {
   title: '挑战',
   summary: '五个小目标，按你的节奏来',
+  activeCount: '{{activeCount}} 项进行中',
   introduction: '从开始当天起，进度会自动计算。',
   name: {
     mood_streak: '坚持一周',

@@ -11,7 +11,8 @@ export const insightFeed: TranslationWithoutSingular['insightFeed'] = {
     weekly: '每周一告诉你：上周有什么不同，哪些规律经得起检验。',
     coaching: '根据你过去七天的记录，每天给你一个小建议。',
   },
-  notEnoughData: '上周的记录还不够。本周至少记录 {{dayCount}} 天心情，下周一就能收到洞察。',
+  notEnoughData:
+    '上周的记录还不够。本周至少记录 {{dayCount}} 天心情，下周一就能收到洞察。补记的日子也算。',
   nextWeekly: '上周的洞察在本页顶部，下一条将在下周一送达。',
   preparing: '正在查看你最近的记录…',
   failed: '暂时无法获取 AI 撰写的内容。',

@@ -7,6 +7,7 @@ export const insights: TranslationWithoutSingular['insights'] = {
     remaining_other: '再记录 {{count}} 天，就能收到第一条洞察。不连续也没关系。',
   },
   heatmapTitle: '最近 28 天',
+  calendar: '日历',
   noCheckIns: '暂无记录',
   scoreSummary_other: '已记录 {{count}} 天，平均心情 {{average}} 分',
   daysWith_other: '有此项 {{count}} 天',
@@ -71,6 +72,8 @@ export const insights: TranslationWithoutSingular['insights'] = {
       '基于你从{{start}}到{{end}}的心情记录（1 至 5 分），数值已四舍五入。规律只说明哪些事同时出现，不代表因果关系。',
   },
   day: {
+    edit: '编辑这一天',
+    checkIn: '记录这一天',
     habitDone: '{{name}}：已完成',
     habitNotDone: '{{name}}：未完成',
     journal: '日记',

@@ -20,6 +20,7 @@ export const today: TranslationWithoutSingular['today'] = {
   habitsTitle: '习惯',
   addFirstHabit: '添加第一个习惯',
   addFirstHabitHint: '看看心情好的日子里你都做了什么',
+  chooseHabits: '选择要使用的习惯',
   noHabitsDue: '这一天没有安排习惯',
   music: '适合此刻心情的音乐',
 };

@@ -1,63 +1,29 @@
-import {
-  DAYS_PER_WEEK,
-  getDateParts,
-  type HeatmapCell,
-  type LocalDate,
-} from '@mood-habit-journal/domain';
+import { getDateParts, type HeatmapCell } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useToday } from '../../hooks/app-contexts';
 import { useFormatter } from '../../i18n/language-provider';
 import { getMoodLabel } from '../../i18n/mood-label';
+import { useAppNavigation } from '../../navigation/routes';
 import { ChartLabel } from '../../ui/chart-label';
 import { HeatmapRect } from '../../ui/heatmap-rect';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-interface DayHeatmapProps {
-  /** A whole number of weeks, oldest first. */
-  cells: HeatmapCell[];
-  onSelect: (date: LocalDate) => void;
-}
-
-export function DayHeatmap({ cells, onSelect }: DayHeatmapProps): ReactNode {
-  const formatter = useFormatter();
-  const weeks = Array.from({ length: cells.length / DAYS_PER_WEEK }, (_, index) =>
-    cells.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
-  );
-  return (
-    <View>
-      <View aria-hidden style={styles.week}>
-        {weeks[0]?.map(({ date }) => (
-          <ChartLabel key={date} style={styles.weekday}>
-            {formatter.formatDate(date, 'weekdayShort')}
-          </ChartLabel>
-        ))}
-      </View>
-      {weeks.map((week, index) => (
-        <View key={index} style={styles.week}>
-          {week.map((cell) => (
-            <DayCell key={cell.date} {...cell} onPress={() => onSelect(cell.date)} />
-          ))}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-function DayCell({ date, score, onPress }: HeatmapCell & { onPress: () => void }): ReactNode {
+export function DayCell({ date, score }: HeatmapCell): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { colors, moodColors } = useTheme();
+  const navigation = useAppNavigation();
   const isToday = date === useToday();
   const moodLabel = getMoodLabel(score, t);
   return (
     <Touchable
       role="button"
       aria-label={`${formatter.formatDate(date, 'weekdayAndDate')}: ${moodLabel}`}
-      onPress={onPress}
+      onPress={() => navigation.navigate('DayDetail', { date })}
       style={styles.cell}
     >
       <Svg
@@ -89,8 +55,6 @@ function DayCell({ date, score, onPress }: HeatmapCell & { onPress: () => void }
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
-  weekday: { flex: 1 },
-  cell: { flex: 1, justifyContent: 'center' },
+  cell: { justifyContent: 'center' },
   loggedDay: { fontWeight: '600' },
 });
