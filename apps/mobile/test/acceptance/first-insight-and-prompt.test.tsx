@@ -1,13 +1,9 @@
+import { buildMoodEntries } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
 import { deleteMoodEntry } from '../../src/database/mood-entries';
 import { updateSettings } from '../../src/database/settings';
 import type { FakeServices } from '../fakes/fake-services';
-import {
-  buildConsecutiveEntries,
-  fetchAllInsights,
-  SEVEN_DAYS,
-  SIX_DAYS,
-} from '../insight-records';
+import { fetchAllInsights, SEVEN_DAYS, SIX_DAYS } from '../insight-records';
 import { renderApp } from '../render-app';
 import { advanceTime, flushUpdates, pressButton, pressControl, resumeApp } from '../user-actions';
 
@@ -78,7 +74,7 @@ describe('first insight', () => {
 
   it('is updated on the day of an import', async () => {
     const { database } = await renderApp({
-      records: { moodEntries: buildConsecutiveEntries('2026-12-01', Array(15).fill(3)) },
+      records: { moodEntries: buildMoodEntries('2026-12-01', Array(15).fill(3)) },
     });
 
     await saveCheckIn('Great');

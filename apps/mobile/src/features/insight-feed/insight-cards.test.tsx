@@ -1,11 +1,7 @@
+import { buildMoodEntries } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
 import { PRO_SUBSCRIPTION } from '../../../test/fakes/fake-entitlement-store';
-import {
-  buildConsecutiveEntries,
-  fetchAllInsights,
-  SEVEN_DAYS,
-  SIX_DAYS,
-} from '../../../test/insight-records';
+import { fetchAllInsights, SEVEN_DAYS, SIX_DAYS } from '../../../test/insight-records';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import {
@@ -21,7 +17,7 @@ const WEEKLY_TEXT = /Your mood averaged 4.5 out of 5 over 4 check-ins/;
 const COACHING_TEXT = /“Run” .*4 (times|of the last seven)/;
 const SUPPORT_TITLE = 'It’s been a hard few days';
 const AD_TEXT = 'Test ad';
-const LOW_DAYS = { moodEntries: buildConsecutiveEntries('2027-01-04', [1, 1, 1]) };
+const LOW_DAYS = { moodEntries: buildMoodEntries('2027-01-04', [1, 1, 1]) };
 
 async function openInsights(options: RenderAppOptions) {
   const app = await renderApp(options);

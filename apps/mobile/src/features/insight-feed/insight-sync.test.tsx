@@ -2,17 +2,14 @@ import type { InsightRequest } from '@mood-habit-journal/domain';
 import {
   buildHabit,
   buildJournalEntry,
+  buildMoodEntries,
   buildMoodEntry,
   buildMoodTag,
   buildUserData,
 } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
 import { createDeferred } from '../../../test/deferred';
-import {
-  buildConsecutiveEntries,
-  fetchAllInsights,
-  SEVEN_DAYS,
-} from '../../../test/insight-records';
+import { fetchAllInsights, SEVEN_DAYS } from '../../../test/insight-records';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { createTemporaryDatabasePath } from '../../../test/temporary-database-path';
@@ -163,7 +160,7 @@ describe('races', () => {
   it('discards a response after another diary is restored', async () => {
     const { database, clock, sendResponse } = await renderWithPendingResponse();
     const backup = buildUserData({
-      moodEntries: buildConsecutiveEntries('2026-12-01', Array(7).fill(3)),
+      moodEntries: buildMoodEntries('2026-12-01', Array(7).fill(3)),
     });
 
     await flushUpdates(() => restoreUserData(database, backup, clock.getNow()));
@@ -218,7 +215,7 @@ describe('privacy', () => {
           buildMoodTag({ key: 'MARKER-key', customLabel: 'MARKER tag' }),
           buildMoodTag({ key: 'work', labelKey: 'work', customLabel: 'MARKER renamed tag' }),
         ],
-        moodEntries: buildConsecutiveEntries('2026-12-28', [1, 1, 1, 5, 5, 4, 4, 2, 2, 3]).map(
+        moodEntries: buildMoodEntries('2026-12-28', [1, 1, 1, 5, 5, 4, 4, 2, 2, 3]).map(
           (entry) => ({ ...entry, tags: entry.score < 4 ? ['MARKER-key', 'work'] : [] }),
         ),
         journalEntries: [buildJournalEntry({ prompt: 'MARKER prompt', body: 'MARKER body' })],
