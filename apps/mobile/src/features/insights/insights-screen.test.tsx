@@ -59,28 +59,6 @@ describe('the heatmap', () => {
     expect(cells).toHaveLength(28);
     expect(cells[27]).toHaveAccessibleName('Wednesday, January 6: Not logged');
   });
-
-  it('opens the records of the pressed day', async () => {
-    await openInsights({
-      moodEntries: [buildMoodEntry({ date: '2026-12-20', score: 5, tags: ['calm', 'family'] })],
-      habits: [
-        buildHabit(),
-        buildHabit({ id: 'read', name: 'Read' }),
-        buildHabit({ id: 'gym', name: 'Gym', weekdays: [1] }),
-      ],
-      habitLogs: buildHabitLogs('run', '2026-12-20', [1]),
-      journalEntries: [buildJournalEntry({ date: '2026-12-20', body: 'First snow.' })],
-    });
-
-    await pressButton('Sunday, December 20: Great');
-
-    expect(await screen.findByRole('heading', { name: 'Great' })).toBeOnTheScreen();
-    expect(screen.getByText('Calm · Family')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Run: done')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Read: not done')).toBeOnTheScreen();
-    expect(screen.queryByText('Gym')).toBeNull();
-    expect(screen.getByText('First snow.')).toBeOnTheScreen();
-  });
 });
 
 describe('the day detail', () => {
@@ -128,14 +106,54 @@ describe('the day detail', () => {
   });
 });
 
+describe('the detail of a pressed day', () => {
+  beforeEach(async () => {
+    await openInsights({
+      moodEntries: [buildMoodEntry({ date: '2026-12-20', score: 5, tags: ['calm', 'family'] })],
+      habits: [
+        buildHabit(),
+        buildHabit({ id: 'read', name: 'Read' }),
+        buildHabit({ id: 'gym', name: 'Gym', weekdays: [1] }),
+      ],
+      habitLogs: buildHabitLogs('run', '2026-12-20', [1]),
+      journalEntries: [buildJournalEntry({ date: '2026-12-20', body: 'First snow.' })],
+    });
+
+    await pressButton('Sunday, December 20: Great');
+  });
+
+  it('shows the mood', async () => {
+    expect(await screen.findByRole('heading', { name: 'Great' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['tags', 'Calm · Family'],
+    ['journal entry', 'First snow.'],
+  ])('shows the %s', async (_title, expectedText) => {
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each(['Run: done', 'Read: not done'])('lists the habit "%s"', async (expectedLabel) => {
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('omits an unscheduled habit', async () => {
+    await screen.findByLabelText('Run: done');
+
+    expect(screen.queryByText('Gym')).toBeNull();
+  });
+});
+
 describe('the bars', () => {
-  it('show the signed gap, the evidence level and both day counts', async () => {
+  it.each([
+    ['signed gap', '-1.7'],
+    ['evidence level', 'Could be chance'],
+    ['day counts', '3 days with, 3 without'],
+  ])('show the %s', async (_title, expectedText) => {
     await openInsights(buildEarlyRecords());
 
     const bar = within(await screen.findByRole('button', { name: 'Run' }));
-    expect(bar.getByText('-1.7')).toBeOnTheScreen();
-    expect(bar.getByText('Could be chance')).toBeOnTheScreen();
-    expect(bar.getByText('3 days with, 3 without')).toBeOnTheScreen();
+    expect(bar.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('describe a zero gap as no difference', async () => {
@@ -187,7 +205,7 @@ describe('the bars', () => {
     },
   );
 
-  it('are folded after five until "Show all" is pressed', async () => {
+  it('are collapsed to five until "Show all" is pressed', async () => {
     const ids = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h', 'i'];
     await openInsights({
       ...buildEarlyRecords(),
