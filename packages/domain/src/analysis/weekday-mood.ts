@@ -14,7 +14,7 @@ export interface WeekdayMood extends ScoreSummary {
 }
 
 export interface StableWeekday extends WeekdayMood {
-  /** If false, state the result only as what has happened so far. */
+  /** False while a weekday has fewer than `MIN_ESTABLISHED_SCORE_COUNT` scores. */
   isEstablished: boolean;
 }
 

@@ -14,7 +14,7 @@ export function resolveRestoredSettings(
     ),
     // Reflects a permission of this device. HealthKit crashes on a query before authorization.
     healthEnabled: currentSettings.healthEnabled,
-    // An opt-out holds, whether it was made on this phone or on the one that wrote the file.
+    // An opt-out in either `backupSettings` or `currentSettings` takes precedence.
     aiEnabled: backupSettings.aiEnabled && currentSettings.aiEnabled,
     onboardingDone: true,
   };

@@ -36,7 +36,7 @@ export function listSleepGoalDates(healthDays: HealthDay[]): LocalDate[] {
     .map((healthDay) => healthDay.date);
 }
 
-/** Returns whether sleep data is arriving. Steps alone are not enough. */
+/** Requires `sleepMinutes` on one of `recentHealthDays`, since the user may have granted only steps. */
 export function canStartSleepChallenge(
   isHealthEnabled: boolean,
   recentHealthDays: HealthDay[],

@@ -20,6 +20,6 @@ export interface Candidate {
 }
 
 /** Returns whether `candidate` is about the insight's period, not the whole analysis range. */
-export function isAboutPeriod({ category }: Candidate): boolean {
+export function isPeriodCandidate({ category }: Candidate): boolean {
   return category === 'change' || category === 'description';
 }

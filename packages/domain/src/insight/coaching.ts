@@ -13,7 +13,7 @@ import type { CoachingStats } from './insight-stats';
 import { summarizePeriod } from './period-summary';
 import { createInsightDraft, type InsightDraft, listStatements, type Statement } from './statement';
 
-/** Up to this number of habits take turns. */
+/** The length of `history`, which bounds the number of habits in the rotation. */
 export const COACHING_HISTORY_LENGTH = 28;
 
 /** An action that refers to mood is not repeated within this number of suggestions. */

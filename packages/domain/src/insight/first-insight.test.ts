@@ -9,7 +9,7 @@ import {
   parseMoodEntries,
 } from '../../testing/insight-builders';
 import { listDates } from '../local-date';
-import { draftFirstInsight, getFirstInsightPeriod, isFirstInsightFixed } from './first-insight';
+import { draftFirstInsight, getFirstInsightPeriod, isFirstInsightFinal } from './first-insight';
 
 const WEEK = { start: '2027-01-04', end: '2027-01-10' };
 
@@ -139,11 +139,11 @@ describe('getFirstInsightPeriod', () => {
   });
 });
 
-describe('isFirstInsightFixed', () => {
+describe('isFirstInsightFinal', () => {
   it.each([
     ['2027-01-10', false],
     ['2027-01-11', true],
   ])('on %s returns %s for an insight created on 2027-01-10', (today, expected) => {
-    expect(isFirstInsightFixed(buildInsight(), today)).toBe(expected);
+    expect(isFirstInsightFinal(buildInsight(), today)).toBe(expected);
   });
 });

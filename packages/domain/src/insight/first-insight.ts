@@ -6,8 +6,8 @@ import { createInsightDraft, type InsightDraft } from './statement';
 
 export const FIRST_INSIGHT_DAY_COUNT = 7;
 
-/** The first insight follows its statistic until the day of its creation ends. */
-export function isFirstInsightFixed(insight: Insight, today: LocalDate): boolean {
+/** Until the local day of `insight.createdAt` ends, the first insight is regenerated on change. */
+export function isFirstInsightFinal(insight: Insight, today: LocalDate): boolean {
   return toLocalDate(new Date(insight.createdAt)) !== today;
 }
 

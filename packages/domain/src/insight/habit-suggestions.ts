@@ -7,7 +7,7 @@ import { rankCandidates } from './rank-candidates';
 
 const MIN_CONTINUE_RATIO = 0.7;
 
-/** A lower count would read as a reproach, so it is not stated. */
+/** Below this `doneDayCount`, the suggestion omits the count, to avoid a discouraging text. */
 const MIN_DONE_DAY_COUNT = 2;
 
 /** A negative gap yields no suggestion: the habit may be a medication. */

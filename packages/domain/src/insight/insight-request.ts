@@ -11,7 +11,7 @@ interface RequestPolicy {
   today: LocalDate;
 }
 
-/** Returns whether the model may be asked to word `insight`. If not, its template is final. */
+/** Returns whether a text may be requested for `insight`. If not, its template is final. */
 export function canRequestText(
   insight: Insight,
   { aiEnabled, isPaid, today }: RequestPolicy,

@@ -3,7 +3,7 @@ import { type CheckIn, isDefaultTagKey, type MoodScore } from '../mood';
 import type { Language } from '../settings';
 import type { PromptStats } from './insight-stats';
 
-/** A prompt that was written for a great day does not fit a check-in corrected to a low one. */
+/** A prompt is stale once `checkIn.score` differs from `prompt.score` by more than this. */
 const MAX_SCORE_DIFFERENCE = 1;
 
 /** The result of the request for one day's AI prompt. */

@@ -1,7 +1,7 @@
 import { type DatedScore, type ScoreSummary, summarizeScores } from '../analysis';
 import { type DateRange, isInRange } from '../local-date';
 
-/** An insight says nothing about the mood of a period with fewer logged days. */
+/** No statement is made about the mood of a period with fewer logged days. */
 export const MIN_PERIOD_DAY_COUNT = 4;
 
 /** Returns null if `period` has fewer than `MIN_PERIOD_DAY_COUNT` logged days. */

@@ -6,7 +6,7 @@ const MAX_BACKOFF_MS = MS_PER_HOUR;
 const BACKOFF_MULTIPLIER = 3;
 const MAX_RETRY_AFTER_MS = MS_PER_DAY;
 
-/** The run of failed requests since the last successful one. */
+/** The consecutive failed requests since the last successful one. */
 export interface RetryState {
   failureCount: number;
   /** Epoch milliseconds of the last failure. */

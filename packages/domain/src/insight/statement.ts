@@ -18,7 +18,7 @@ const statementSchema = v.object({
 });
 
 const contentSchema = v.object({
-  /** The statement that the model words. */
+  /** The statement whose text is requested from the server. */
   statement: statementSchema,
   /** Describes the period, if `statement` does not. It always uses its template. */
   introduction: v.optional(statementSchema),

@@ -6,7 +6,7 @@ import {
   getWeekRange,
   type LocalDate,
 } from '../local-date';
-import { type Candidate, isAboutPeriod } from './candidate';
+import { type Candidate, isPeriodCandidate } from './candidate';
 import { summarizePeriod } from './period-summary';
 import { rankCandidates } from './rank-candidates';
 import { createInsightDraft, type InsightDraft, listStatements } from './statement';
@@ -37,7 +37,7 @@ export function draftWeeklyInsight(
   }
   const candidates = rankCandidates(input, week).filter((candidate) => !isWeakPattern(candidate));
   const newCandidates = excludeRepetitions(candidates, history);
-  const weekCandidate = newCandidates.find(isAboutPeriod) ?? candidates.find(isAboutPeriod);
+  const weekCandidate = newCandidates.find(isPeriodCandidate) ?? candidates.find(isPeriodCandidate);
   if (!weekCandidate) {
     return null;
   }
@@ -58,7 +58,7 @@ function excludeRepetitions(candidates: Candidate[], history: InsightDraft[]): C
   const previousStatements = history.slice(0, 1).flatMap(listStatements);
   const recentStatements = history.slice(0, WEEKLY_HISTORY_LENGTH).flatMap(listStatements);
   return candidates.filter((candidate) => {
-    const statements = isAboutPeriod(candidate) ? previousStatements : recentStatements;
+    const statements = isPeriodCandidate(candidate) ? previousStatements : recentStatements;
     return statements.every(({ topic }) => topic !== candidate.statement.topic);
   });
 }

@@ -1,4 +1,4 @@
-/** Returns the length in code points. Every length limit on user text uses this rule. */
+/** Returns the length of `text` in code points, where `text.length` counts UTF-16 units. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }

@@ -10,7 +10,7 @@ import {
   getLastCompleteWeek,
   getRankingInputRange,
   type InsightDraft,
-  isFirstInsightFixed,
+  isFirstInsightFinal,
   type LocalDate,
   MIN_PERIOD_DAY_COUNT,
   toLocalDate,
@@ -63,7 +63,7 @@ function saveDraft(
 
 async function loadFirstDraft(database: Database, today: LocalDate): Promise<InsightDraft | null> {
   const [storedInsight] = await fetchLatestInsights(database, ['first'], 1);
-  if (storedInsight && isFirstInsightFixed(storedInsight, today)) {
+  if (storedInsight && isFirstInsightFinal(storedInsight, today)) {
     return null;
   }
   const period = getFirstInsightPeriod(
