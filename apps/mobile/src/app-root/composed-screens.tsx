@@ -27,9 +27,9 @@ export function ComposedOnboardingScreen(): ReactNode {
   return (
     <OnboardingScreen>
       <AppearanceSection />
+      <AiSection />
       <ReminderSection maxCount={1} />
       <HealthSection />
-      <AiSection />
       <OnboardingDataSection />
     </OnboardingScreen>
   );
