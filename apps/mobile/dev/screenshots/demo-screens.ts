@@ -59,6 +59,7 @@ export async function captureInsightScreens(app: AppDriver): Promise<void> {
   await app.captureDestination('Morning walk', 'pattern-detail');
   await app.captureScreen('insights');
   await app.captureDestination(new RegExp(`17.*: ${t('mood.score.4')}$`), 'day-detail');
+  await app.captureDestination(t('insights.calendar'), 'calendar', MAX_LIST_HEIGHT);
   await app.captureDestination(t('yearInReview.title'), 'year-in-review');
 }
 

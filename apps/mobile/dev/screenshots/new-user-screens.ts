@@ -12,6 +12,7 @@ export async function captureEmptyScreens(app: AppDriver): Promise<void> {
 
   await app.openTab('Insights');
   await app.captureScreen('insights-empty');
+  await app.captureDestination(t('insights.calendar'), 'calendar-empty');
   await app.captureDestination(t('yearInReview.title'), 'year-in-review-empty');
   await app.captureDestination(t('mood.notLogged'), 'day-detail-empty');
 

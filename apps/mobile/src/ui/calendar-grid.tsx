@@ -27,7 +27,7 @@ export function CalendarGrid<Day extends { date: LocalDate }>(
   const weekCount = Math.ceil((firstColumnIndex + days.length) / DAYS_PER_WEEK);
 
   return (
-    <View>
+    <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weekdays.map((weekday) => (
           <ChartLabel key={weekday} style={styles.weekday}>
@@ -52,6 +52,8 @@ export function CalendarGrid<Day extends { date: LocalDate }>(
 }
 
 const styles = StyleSheet.create({
+  // Gives each cell MIN_TOUCH_SIZE inside a card, at a window width of 390.
+  grid: { marginHorizontal: -5 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1 },
 });

@@ -48,6 +48,7 @@ const SCREEN_CASES: ScreenCase[] = [
   { name: 'Habit Form', buttonNames: ['Habits', /^Gym/, 'Edit habit'], text: 'How often' },
   { name: 'Challenges', buttonNames: ['Habits', /^Challenges/], text: 'Clean sweep' },
   { name: 'Insights', buttonNames: ['Insights'], text: 'Mood over time' },
+  { name: 'Calendar', buttonNames: ['Insights', 'Calendar'], text: 'January 2027' },
   { name: 'Day Detail', buttonNames: ['Insights', /January 5/], text: 'Edit entry' },
   { name: 'Pattern Detail', buttonNames: ['Insights', /^Morning walk/], text: 'The same day' },
   {

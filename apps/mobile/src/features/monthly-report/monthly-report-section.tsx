@@ -5,6 +5,7 @@ import {
   getReportMonth,
 } from '@mood-habit-journal/domain';
 import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { fetchMonthlyReportInput } from '../../database/monthly-report-input';
 import { observeMoodEntries } from '../../database/mood-entries';
@@ -13,6 +14,7 @@ import { useAction } from '../../hooks/use-action';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useLocale } from '../../i18n/language-provider';
 import { useAppNavigation } from '../../navigation/routes';
+import { Icon } from '../../ui/icon';
 import { ButtonRow } from '../../ui/list-row';
 import { ProBadge } from '../../ui/pro-badge';
 import { Section } from '../../ui/section';
@@ -45,7 +47,7 @@ export function MonthlyReportSection(): ReactNode {
           month: formatter.formatDate(month.start, 'monthAndYear'),
           date: formatter.formatDate(getMonthRange(today, 1).start, 'monthAndDay'),
         })}
-        trailing={isPaid ? undefined : <ProBadge />}
+        trailing={isPaid ? <Icon icon={Share} size={20} /> : <ProBadge />}
         isPending={shareReport.isPending}
         onPress={
           isPaid ? shareReport.run : () => navigation.navigate('Paywall', { feature: 'report' })

@@ -10,9 +10,10 @@ import { useScreenTitle } from '../../navigation/use-screen-title';
 import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
-import { Row } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
+import { RadioGroup } from '../../ui/radio-group';
 import { ScrollScreen } from '../../ui/screen';
+import { spacing } from '../../ui/theme-tokens';
 import { YearCards } from './year-cards';
 
 export function YearInReviewScreen(): ReactNode {
@@ -42,7 +43,10 @@ export function YearInReviewScreen(): ReactNode {
   return (
     <ScrollScreen>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <Row role="radiogroup" aria-label={t('yearInReview.year')} gap="sm">
+        <RadioGroup
+          label={t('yearInReview.year')}
+          style={{ flexDirection: 'row', gap: spacing.sm }}
+        >
           {years.map((year) => (
             <Chip
               key={year}
@@ -52,7 +56,7 @@ export function YearInReviewScreen(): ReactNode {
               onPress={() => setPickedYear(year)}
             />
           ))}
-        </Row>
+        </RadioGroup>
       </ScrollView>
       <YearCards year={selectedYear} />
     </ScrollScreen>
