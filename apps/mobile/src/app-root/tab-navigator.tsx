@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HabitsScreen } from '../features/habits/habits-screen';
 import type { TabParamList } from '../navigation/routes';
-import { ChartLabel } from '../ui/chart-label';
+import { FittedLabel } from '../ui/fitted-label';
 import { Icon } from '../ui/icon';
 import { useTheme } from '../ui/theme';
 import {
@@ -47,7 +47,7 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottomInset },
         tabBarLabelPosition: 'below-icon',
         tabBarLabel: ({ color, children }) => (
-          <ChartLabel style={[styles.label, { color }]}>{children}</ChartLabel>
+          <FittedLabel style={[styles.label, { color }]}>{children}</FittedLabel>
         ),
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarIcon: ({ focused }) => (

@@ -7,7 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../i18n/language-provider';
-import { ChartLabel } from './chart-label';
+import { FittedLabel } from './fitted-label';
 import { Column } from './layout';
 
 interface CalendarGridProps<Day> {
@@ -30,9 +30,9 @@ export function CalendarGrid<Day extends { date: LocalDate }>(
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weekdays.map((weekday) => (
-          <ChartLabel key={weekday} style={styles.weekday}>
+          <FittedLabel key={weekday} style={styles.weekday}>
             {formatter.formatWeekday(weekday, 'weekdayShort')}
-          </ChartLabel>
+          </FittedLabel>
         ))}
       </View>
       {Array.from({ length: weekCount }, (_, weekIndex) => (

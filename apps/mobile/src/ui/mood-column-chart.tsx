@@ -8,7 +8,7 @@ import { MISSING_VALUE } from '../i18n/formatter';
 import { useFormatter } from '../i18n/language-provider';
 import { formatMeanScore, formatScoreSummary } from '../i18n/score-summary-text';
 import { HIDDEN_AXIS } from './chart-axis';
-import { ChartLabel } from './chart-label';
+import { FittedLabel } from './fitted-label';
 import { Column } from './layout';
 import { useTheme } from './theme';
 import { radius } from './theme-tokens';
@@ -84,10 +84,10 @@ function ColumnLabel({ name, shortLabel, summary }: MoodColumn): ReactNode {
       role="img"
       aria-label={`${name}: ${formatScoreSummary(summary, t, formatter)}`}
     >
-      <ChartLabel style={{ color: colors.text }}>
+      <FittedLabel style={{ color: colors.text }}>
         {summary ? formatMeanScore(summary.meanScore, formatter) : MISSING_VALUE}
-      </ChartLabel>
-      <ChartLabel>{shortLabel}</ChartLabel>
+      </FittedLabel>
+      <FittedLabel>{shortLabel}</FittedLabel>
     </Column>
   );
 }

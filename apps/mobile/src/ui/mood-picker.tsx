@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../hooks/app-contexts';
-import { ChartLabel } from './chart-label';
+import { FittedLabel } from './fitted-label';
 import { MoodFace } from './mood-face';
 import { RadioGroup } from './radio-group';
 import { SpringScale } from './spring-scale';
@@ -71,12 +71,12 @@ function MoodOption({ score, isSelected, faceScale, onPress }: MoodOptionProps):
       >
         <MoodFace score={score} size={faceSize} />
       </SpringScale>
-      <ChartLabel
+      <FittedLabel
         numberOfLines={2}
         style={isSelected && [styles.selectedLabel, { color: colors.accent }]}
       >
         {label}
-      </ChartLabel>
+      </FittedLabel>
     </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import { useToday } from '../../hooks/app-contexts';
 import { useFormatter } from '../../i18n/language-provider';
 import { getMoodLabel } from '../../i18n/mood-label';
 import { useAppNavigation } from '../../navigation/routes';
-import { ChartLabel } from '../../ui/chart-label';
+import { FittedLabel } from '../../ui/fitted-label';
 import { HeatmapRect } from '../../ui/heatmap-rect';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -47,9 +47,9 @@ export function DayCell({ date, score }: HeatmapCell): ReactNode {
           />
         )}
       </Svg>
-      <ChartLabel style={score !== null && [styles.loggedDay, { color: moodColors[score].glyph }]}>
+      <FittedLabel style={score !== null && [styles.loggedDay, { color: moodColors[score].glyph }]}>
         {getDateParts(date).day}
-      </ChartLabel>
+      </FittedLabel>
     </Touchable>
   );
 }

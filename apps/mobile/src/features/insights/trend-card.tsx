@@ -7,7 +7,7 @@ import { useFormatter } from '../../i18n/language-provider';
 import { formatMeanScore } from '../../i18n/score-summary-text';
 import { HIDDEN_AXIS } from '../../ui/chart-axis';
 import { ChartCard } from '../../ui/chart-card';
-import { ChartLabel } from '../../ui/chart-label';
+import { FittedLabel } from '../../ui/fitted-label';
 import { Column } from '../../ui/layout';
 import { MoodFace } from '../../ui/mood-face';
 import { useTheme } from '../../ui/theme';
@@ -27,8 +27,8 @@ export function TrendCard({ trend }: { trend: MoodTrend }): ReactNode {
       <Column>
         <TrendChart points={trend.points} />
         <View style={styles.dateAxis}>
-          <ChartLabel>{formatter.formatDate(trend.first.date, 'medium')}</ChartLabel>
-          <ChartLabel>{formatter.formatDate(trend.last.date, 'medium')}</ChartLabel>
+          <FittedLabel>{formatter.formatDate(trend.first.date, 'medium')}</FittedLabel>
+          <FittedLabel>{formatter.formatDate(trend.last.date, 'medium')}</FittedLabel>
         </View>
       </Column>
     </ChartCard>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useFormatter } from '../../i18n/language-provider';
 import { formatScoreSummary } from '../../i18n/score-summary-text';
-import { ChartLabel } from '../../ui/chart-label';
+import { FittedLabel } from '../../ui/fitted-label';
 import { HeatmapRect } from '../../ui/heatmap-rect';
 import { Column } from '../../ui/layout';
 
@@ -22,7 +22,7 @@ export function YearHeatmap({ months }: { months: ReviewMonth[] }): ReactNode {
     <View>
       <View aria-hidden style={styles.dayAxis}>
         {AXIS_DAYS.map((day) => (
-          <ChartLabel key={day}>{day}</ChartLabel>
+          <FittedLabel key={day}>{day}</FittedLabel>
         ))}
       </View>
       {months.map((month) => (
@@ -43,9 +43,9 @@ function MonthRow({ startDate, cells, summary }: ReviewMonth): ReactNode {
       aria-label={`${name}: ${formatScoreSummary(summary, t, formatter)}`}
       style={styles.row}
     >
-      <ChartLabel style={styles.monthLabel}>
+      <FittedLabel style={styles.monthLabel}>
         {formatter.formatDate(startDate, 'monthShort')}
-      </ChartLabel>
+      </FittedLabel>
       <Column fill>
         <Svg
           width="100%"

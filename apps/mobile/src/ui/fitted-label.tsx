@@ -4,8 +4,8 @@ import { Text } from './text';
 
 const MAX_FONT_SCALE = 1.4;
 
-/** One line of text in a chart's fixed grid. It shrinks to fit its cell. */
-export function ChartLabel({ style, ...props }: TextProps): ReactNode {
+/** Small text that shrinks to fit a cell of fixed width. */
+export function FittedLabel({ style, ...props }: TextProps): ReactNode {
   return (
     <Text
       variant="caption"
