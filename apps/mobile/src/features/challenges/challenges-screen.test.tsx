@@ -42,6 +42,12 @@ function renderWithHealthDay(day: { steps?: number; sleepMinutes?: number }) {
 }
 
 describe('progress', () => {
+  it('counts the active challenges on the Habits tab', async () => {
+    await renderHabitsTab({ records: STREAK_RECORDS });
+
+    expect(screen.getByText('1 in progress')).toBeVisible();
+  });
+
   it('shows five rings', async () => {
     await renderChallenges();
 
@@ -212,6 +218,12 @@ describe('the sleep challenge', () => {
     await renderWithHealthDay({ steps: 9000 });
 
     expect(screen.getByRole('button', { name: 'Start: Well rested' })).toBeDisabled();
+  });
+
+  it('does not suggest connecting if health is connected', async () => {
+    await renderWithHealthDay({ steps: 9000 });
+
+    expect(screen.getByText(/Apple Health has no recent nights/)).toBeVisible();
   });
 
   it('does not suggest connecting on a device without a health store', async () => {

@@ -24,7 +24,8 @@ export function ChallengesScreen(): ReactNode {
     return <LoadingState />;
   }
 
-  const sleepNoteKey = healthSource.isAvailable ? 'needsSleepData' : 'healthUnavailable';
+  const missingSleepKey = isHealthEnabled ? 'noSleepData' : 'needsSleepData';
+  const sleepNoteKey = healthSource.isAvailable ? missingSleepKey : 'healthUnavailable';
   const notesByKey: Partial<Record<ChallengeKey, string>> = {
     all_habits: getActiveHabits(habits).length > 0 ? undefined : t('challenges.note.needsHabit'),
     sleep_days: canStartSleep ? undefined : t(`challenges.note.${sleepNoteKey}`),

@@ -1,23 +1,20 @@
 import {
-  canActivateHabit,
   FREE_HABIT_LIMIT,
   getActiveHabits,
   type Habit,
   type HabitInput,
 } from '@mood-habit-journal/domain';
 import Sprout from 'lucide-react-native/icons/sprout';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsPaid } from '../../hooks/app-contexts';
-import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
-import { ButtonRow } from '../../ui/list-row';
 import { Section, SectionTitle } from '../../ui/section';
 import { spacing } from '../../ui/theme-tokens';
+import { ChallengesRow } from './challenges-row';
 import { HabitLimitNotice } from './habit-limit-notice';
 import { createBlankHabitInput, listHabitSuggestions } from './habit-presets';
 import { SuggestionGrid } from './suggestion-lists';
@@ -31,7 +28,6 @@ interface ActiveHabitsFooterProps {
 
 export function ActiveHabitsFooter({ habits, onAdd }: ActiveHabitsFooterProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const isPaid = useIsPaid();
   const activeCount = getActiveHabits(habits).length;
   const suggestions =
@@ -51,16 +47,9 @@ export function ActiveHabitsFooter({ habits, onAdd }: ActiveHabitsFooterProps): 
           }
         />
       )}
-      {!canActivateHabit(habits, isPaid) && (
-        <HabitLimitNotice isExceeded={activeCount > FREE_HABIT_LIMIT} />
-      )}
+      {!isPaid && activeCount === FREE_HABIT_LIMIT && <HabitLimitNotice isExceeded={false} />}
       <Section>
-        <ButtonRow
-          icon={Trophy}
-          title={t('challenges.title')}
-          description={t('challenges.summary')}
-          onPress={() => navigation.navigate('Challenges')}
-        />
+        <ChallengesRow />
       </Section>
       {habits.length > activeCount && <SectionTitle title={t('habits.archivedTitle')} />}
     </Column>

@@ -2,6 +2,7 @@ import {
   calculateCompletionRate,
   getEditableRange,
   getMonthRange,
+  listHabitDays,
 } from '@mood-habit-journal/domain';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -11,12 +12,13 @@ import { StyleSheet } from 'react-native';
 import type { HabitHistory } from '../../database/habit-history';
 import { useToday } from '../../hooks/app-contexts';
 import { useFormatter } from '../../i18n/language-provider';
+import { CalendarGrid } from '../../ui/calendar-grid';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
-import { MonthGrid } from './month-grid';
+import { CalendarDay } from './calendar-day';
 
 export function HabitCalendar({
   habit,
@@ -61,7 +63,10 @@ export function HabitCalendar({
             onPress={() => setMonthOffset(monthOffset + 1)}
           />
         </Row>
-        <MonthGrid habit={habit} logs={logs} month={month} isWritable={isWritable} />
+        <CalendarGrid
+          days={listHabitDays(habit, logs, month, today)}
+          renderDay={(day) => <CalendarDay habit={habit} day={day} isWritable={isWritable} />}
+        />
       </Column>
     </Section>
   );

@@ -10,10 +10,12 @@ import { useLastDefined } from '../../hooks/use-last-defined';
 import { useFocusedQuery } from '../../hooks/use-query';
 import { useAppNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/icon-button';
+import { Column } from '../../ui/layout';
 import { LoadingState } from '../../ui/loading-state';
 import { ListScreen } from '../../ui/screen';
 import { TabHeader } from '../../ui/tab-header';
 import { ActiveHabitsFooter } from './active-habits-footer';
+import { HabitLimitNotice } from './habit-limit-notice';
 import { HabitRow } from './habit-row';
 import { ReorderRow } from './reorder-row';
 
@@ -71,18 +73,21 @@ export function HabitsScreen(): ReactNode {
       data={[...activeSummaries, FOOTER_ITEM, ...archivedSummaries]}
       keyExtractor={getItemKey}
       ListHeaderComponent={
-        <TabHeader title={t('app.tabs.Habits')}>
-          {activeSummaries.length > 1 && (
-            <IconButton
-              icon={ArrowUpDown}
-              label={t('habits.reorder.start')}
-              onPress={() => setIsReordering(true)}
-            />
-          )}
-          {activeSummaries.length > 0 && (
-            <IconButton icon={Plus} label={t('habits.add')} onPress={addHabit} />
-          )}
-        </TabHeader>
+        <Column gap="sm">
+          <TabHeader title={t('app.tabs.Habits')}>
+            {activeSummaries.length > 1 && (
+              <IconButton
+                icon={ArrowUpDown}
+                label={t('habits.reorder.start')}
+                onPress={() => setIsReordering(true)}
+              />
+            )}
+            {activeSummaries.length > 0 && (
+              <IconButton icon={Plus} label={t('habits.add')} onPress={addHabit} />
+            )}
+          </TabHeader>
+          {readOnlyIds.size > 0 && <HabitLimitNotice isExceeded />}
+        </Column>
       }
       renderItem={({ item }) =>
         item === FOOTER_ITEM ? (

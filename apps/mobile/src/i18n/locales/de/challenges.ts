@@ -32,6 +32,8 @@ export const challenges: Translation['challenges'] = {
   celebration: 'Stark! Du hast die Challenge „{{name}}“ geschafft.',
   note: {
     needsSleepData: 'Dafür sind Schlafdaten nötig. Verbinde Apple Health in den Einstellungen.',
+    noSleepData:
+      'Dafür sind Schlafdaten nötig. Apple Health hat keine aktuellen, oder der Zugriff darauf ist aus.',
     healthUnavailable:
       'Dafür sind Schlafdaten nötig, die die App auf diesem Gerät nicht lesen kann.',
     needsHabit: 'Füge eine Gewohnheit hinzu, damit deine Tage zählen.',

@@ -30,6 +30,7 @@ export const challenges = {
   celebration: 'Well done! You completed the challenge “{{name}}”.',
   note: {
     needsSleepData: 'Needs sleep data from Apple Health. You can connect it in Settings.',
+    noSleepData: 'Needs sleep data. Apple Health has no recent nights, or access to sleep is off.',
     healthUnavailable: 'Needs sleep data, which the app can’t read on this device.',
     needsHabit: 'Add a habit to start counting days.',
   },

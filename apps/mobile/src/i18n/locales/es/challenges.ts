@@ -32,6 +32,8 @@ export const challenges: Translation['challenges'] = {
   celebration: '¡Bien hecho! Completaste el reto «{{name}}».',
   note: {
     needsSleepData: 'Necesita datos de sueño. Puedes conectar Salud de Apple en Ajustes.',
+    noSleepData:
+      'Necesita datos de sueño. Salud de Apple no tiene noches recientes o el acceso al sueño está desactivado.',
     healthUnavailable: 'Necesita datos de sueño, que la app no puede leer en este dispositivo.',
     needsHabit: 'Añade un hábito para que cuenten los días.',
   },

@@ -33,6 +33,8 @@ export const challenges: Translation['challenges'] = {
   note: {
     needsSleepData:
       'Nécessite des données de sommeil. Vous pouvez connecter Apple Santé dans les réglages.',
+    noSleepData:
+      'Nécessite des données de sommeil. Apple Santé n’a aucune nuit récente, ou l’accès au sommeil est désactivé.',
     healthUnavailable:
       'Nécessite des données de sommeil, que l’app ne peut pas lire sur cet appareil.',
     needsHabit: 'Ajoutez une habitude pour que les jours comptent.',

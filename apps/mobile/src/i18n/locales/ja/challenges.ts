@@ -32,6 +32,8 @@ export const challenges: TranslationWithoutSingular['challenges'] = {
   celebration: 'おめでとうございます！チャレンジ「{{name}}」を達成しました。',
   note: {
     needsSleepData: 'Appleヘルスケアの睡眠データが必要です。設定から連携できます。',
+    noSleepData:
+      '睡眠データが必要です。Appleヘルスケアに最近の記録がないか、睡眠へのアクセスがオフになっています。',
     healthUnavailable: '睡眠データが必要ですが、この端末では読み取れません。',
     needsHabit: '習慣を追加すると、日数がカウントされます。',
   },

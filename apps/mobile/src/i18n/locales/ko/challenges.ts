@@ -32,6 +32,8 @@ export const challenges: TranslationWithoutSingular['challenges'] = {
   celebration: '축하해요! ‘{{name}}’ 챌린지를 완료했어요.',
   note: {
     needsSleepData: 'Apple 건강의 수면 데이터가 필요해요. 설정에서 연결할 수 있어요.',
+    noSleepData:
+      '수면 데이터가 필요해요. Apple 건강에 최근 수면 기록이 없거나 수면 접근 권한이 꺼져 있어요.',
     healthUnavailable: '수면 데이터가 필요하지만 이 기기에서는 읽을 수 없어요.',
     needsHabit: '습관을 추가해야 진행할 수 있어요.',
   },

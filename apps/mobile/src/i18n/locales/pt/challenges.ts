@@ -33,6 +33,8 @@ export const challenges: Translation['challenges'] = {
   note: {
     needsSleepData:
       'Precisa dos dados de sono do app Saúde da Apple. Você pode conectá-lo em Ajustes.',
+    noSleepData:
+      'Precisa de dados de sono. O app Saúde da Apple não tem noites recentes ou o acesso ao sono está desativado.',
     healthUnavailable: 'Precisa de dados de sono, que o app não consegue ler neste aparelho.',
     needsHabit: 'Adicione um hábito para que os dias contem.',
   },

@@ -32,6 +32,7 @@ export const challenges: TranslationWithoutSingular['challenges'] = {
   celebration: '太棒了！你完成了“{{name}}”挑战。',
   note: {
     needsSleepData: '需要 Apple 健康中的睡眠数据，可在设置中连接。',
+    noSleepData: '需要睡眠数据。Apple 健康中没有近期的睡眠记录，或未开启睡眠访问权限。',
     healthUnavailable: '需要睡眠数据，但应用无法在此设备上读取。',
     needsHabit: '添加习惯后才会开始计算天数。',
   },
