@@ -51,7 +51,7 @@ test('a check-in counts toward the first insight', async ({ page }) => {
 
   await openTab(page, 'Insights');
 
-  await expect(page.getByText('1/7 days logged')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1/7 days logged' })).toBeVisible();
 });
 
 test('a journal entry appears in the list', async ({ page }) => {
@@ -72,9 +72,8 @@ test('a check-in survives a reload', async ({ page }) => {
 
 test('seven days of check-ins give the first insight with the right gap', async ({ page }) => {
   await addHabit(page, 'Run');
+
   await logFirstWeek(page);
 
-  await openTab(page, 'Insights');
-
-  await expect(page.getByText(/Run.*2\.2 points higher/).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Run.*2\.2 points higher/ })).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { createBackupFile, submitDeleteAll } from '../../../test/data-transfer-a
 import { createDeferred } from '../../../test/deferred';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
-import { flushUpdates, pressButton } from '../../../test/user-actions';
+import { enterText, flushUpdates, pressButton } from '../../../test/user-actions';
 import { fetchEntitlement } from '../../database/entitlement';
 import { fetchUserData } from '../../database/user-data';
 import type { InsightResult } from '../../services/insight-client';
@@ -94,6 +94,16 @@ describe('Delete all', () => {
     await submitDeleteAll('yes');
 
     expect(await fetchUserData(database)).toMatchObject({ moodEntries });
+  });
+
+  it('accepts the word DELETE in German', async () => {
+    await renderApp({ settings: { language: 'de' } });
+    await pressButton('Einstellungen');
+    await pressButton('Alle Daten löschen');
+
+    await enterText('Gib zur Bestätigung DELETE ein', 'DELETE');
+
+    expect(screen.getByRole('button', { name: 'Alles löschen' })).toBeEnabled();
   });
 
   it('returns to Onboarding', async () => {

@@ -107,6 +107,29 @@ describe('Journal Editor', () => {
     expect(screen.getByLabelText('Journal entry')).toHaveProp('maxLength', expectedMaxLength);
   });
 
+  it('saves an edited body of over 2,000 characters whole', async () => {
+    const { database } = await openEditor({
+      records: { journalEntries: [buildJournalEntry({ date: TODAY, body: 'x'.repeat(3000) })] },
+    });
+
+    await enterText('Journal entry', 'y'.repeat(3000));
+    await pressButton('Done');
+
+    expect(await fetchEntries(database)).toMatchObject([{ body: 'y'.repeat(3000) }]);
+  });
+
+  it('saves an edit of an entry before the editable range', async () => {
+    const { database } = await openList({ journalEntries: TWO_ENTRIES.slice(0, 1) });
+    await pressButton(/Lake walk/);
+
+    await enterText('Journal entry', 'River walk');
+    await pressButton('Done');
+
+    expect(await fetchEntries(database)).toMatchObject([
+      { date: '2020-03-01', body: 'River walk' },
+    ]);
+  });
+
   it.each([
     [true, 0],
     [false, 1],

@@ -13,6 +13,18 @@ it('starts in the device language', async () => {
   expect(screen.getByRole('button', { name: 'Los geht’s' })).toBeOnTheScreen();
 });
 
+it('states what is sent to the server', async () => {
+  await renderApp({ settings: { onboardingDone: false } });
+
+  expect(screen.getByText(/our server gets statistics/)).toBeOnTheScreen();
+});
+
+it('starts with the AI switch on', async () => {
+  await renderApp({ settings: { onboardingDone: false } });
+
+  expect(screen.getByRole('switch', { name: /AI wording/ })).toBeChecked();
+});
+
 it('leads to Today', async () => {
   await renderApp({ settings: { onboardingDone: false } });
 

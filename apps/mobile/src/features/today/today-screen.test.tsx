@@ -62,6 +62,20 @@ describe('check-in', () => {
     expect(await fetchMoodEntry(database, TODAY)).toBeNull();
   });
 
+  it('shows 8 of the 20 default tags while collapsed', async () => {
+    await renderApp();
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(8);
+  });
+
+  it('shows all 20 default tags when expanded', async () => {
+    await renderApp();
+
+    await pressButton('Show all tags');
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(20);
+  });
+
   it('offers the most used tag first', async () => {
     await renderApp({
       records: { moodEntries: [buildMoodEntry({ date: YESTERDAY, tags: ['travel'] })] },
