@@ -1,7 +1,10 @@
+import { NAME_PLACEHOLDER } from '@mood-habit-journal/domain';
 import { buildMoodEntries } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
 import { deleteMoodEntry } from '../../src/database/mood-entries';
 import { updateSettings } from '../../src/database/settings';
+import type { InsightResult } from '../../src/services/insight-client';
+import { createDeferred } from '../deferred';
 import type { FakeServices } from '../fakes/fake-services';
 import { fetchAllInsights, SEVEN_DAYS, SIX_DAYS } from '../insight-records';
 import { renderApp } from '../render-app';
@@ -19,6 +22,17 @@ function disconnectNetwork({ networkMonitor }: FakeServices) {
 async function saveCheckIn(faceName: string) {
   await pressControl('radio', faceName);
   await pressButton('Save');
+}
+
+async function renderWithPendingRequest() {
+  const response = createDeferred<InsightResult>();
+  await renderApp({
+    records: SEVEN_DAYS,
+    configureServices: ({ insightClient }) => {
+      insightClient.result = response.promise;
+    },
+  });
+  return response;
 }
 
 describe('first insight', () => {
@@ -43,6 +57,22 @@ describe('first insight', () => {
 
     expect(screen.getByText(TEMPLATE_TEXT)).toBeVisible();
     expect(await fetchAllInsights(database)).toMatchObject([{ kind: 'first', status: 'failed' }]);
+  });
+
+  it('shows its template while the request is pending', async () => {
+    await renderWithPendingRequest();
+
+    expect(screen.getByText(TEMPLATE_TEXT)).toBeVisible();
+  });
+
+  it('shows the AI text when the response arrives', async () => {
+    const response = await renderWithPendingRequest();
+
+    await flushUpdates(() =>
+      response.resolve({ status: 'ready', text: `${NAME_PLACEHOLDER} went with better days.` }),
+    );
+
+    expect(screen.getByText(/Run.? went with better days/)).toBeVisible();
   });
 
   it('does not exist after six logged days', async () => {

@@ -1,18 +1,12 @@
-import {
-  canRequestText,
-  getCoachingDate,
-  getDateParts,
-  type Insight,
-  type LocalDate,
-} from '@mood-habit-journal/domain';
+import { canRequestText, type Insight } from '@mood-habit-journal/domain';
 import type { ReactNode } from 'react';
 import { useIsPaid, useSettings, useToday } from '../../hooks/app-contexts';
 import { getInsightText } from '../../i18n/insight-text';
 import { useLocale } from '../../i18n/language-provider';
-import type { Locale } from '../../i18n/locale';
 import { Card } from '../../ui/card';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
+import { formatPeriod } from './format-period';
 import { InsightCardHeader } from './insight-card-header';
 import { RetryRow } from './retry-row';
 
@@ -38,16 +32,4 @@ export function InsightCard({ insight, isHighlighted }: InsightCardProps): React
       {status === 'failed' && <RetryRow insight={insight} />}
     </Card>
   );
-}
-
-function formatPeriod(insight: Insight, today: LocalDate, { t, formatter }: Locale): string {
-  if (insight.kind === 'coaching') {
-    return formatter.formatDate(getCoachingDate(insight), 'full');
-  }
-  const isCurrentYear = getDateParts(insight.periodStart).year === getDateParts(today).year;
-  const style = isCurrentYear ? 'monthAndDay' : 'medium';
-  return t('insightFeed.period', {
-    start: formatter.formatDate(insight.periodStart, style),
-    end: formatter.formatDate(insight.periodEnd, style),
-  });
 }

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { formatPeriod } from './format-period';
 import { InsightCardHeader } from './insight-card-header';
 
 /** Covers two days: a first insight, a weekly one and two of coaching. */
@@ -26,7 +27,11 @@ export function RecentInsights(): ReactNode {
     ?.filter((insight) => isRecentInsight(insight, today))
     .map((insight) => (
       <Card key={insight.id} onPress={() => navigation.navigate('Tabs', { screen: 'Insights' })}>
-        <InsightCardHeader kind={insight.kind} trailing={<Icon icon={ChevronRight} size={20} />} />
+        <InsightCardHeader
+          kind={insight.kind}
+          caption={formatPeriod(insight, today, locale)}
+          trailing={<Icon icon={ChevronRight} size={20} />}
+        />
         <Text variant="callout">{getInsightText(insight, locale)}</Text>
       </Card>
     ));
