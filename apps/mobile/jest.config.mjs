@@ -31,6 +31,5 @@ export default {
   ],
   // The first test of a run also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
-  // workerIdleMemoryLimit is in the test script, because here it would disable --runInBand. It is
-  // low because Jest reports a leak if a worker needs more than 500 ms to free its heap and exit.
+  // workerIdleMemoryLimit is in the test script, because here it would disable --runInBand.
 };
