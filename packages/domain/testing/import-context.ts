@@ -1,4 +1,4 @@
-import { type ImportChoices, type ImportContext, type ImportRecords, toLocalInstant } from '../src';
+import { type ImportContext, type ImportRecords, toLocalInstant } from '../src';
 
 export const EMPTY_IMPORT_RECORDS: ImportRecords = {
   moodEntries: [],
@@ -6,11 +6,6 @@ export const EMPTY_IMPORT_RECORDS: ImportRecords = {
   journalEntries: [],
   habits: [],
   habitLogs: [],
-};
-
-export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
-  kindsByActivityName: new Map(),
-  weekdaysByHabitId: new Map(),
 };
 
 /** The default `today` is a Monday. */

@@ -1,8 +1,7 @@
-import { listDates, parseImportFile } from '@mood-habit-journal/domain';
+import { DEFAULT_IMPORT_CHOICES, listDates, parseImportFile } from '@mood-habit-journal/domain';
 import { buildMoodEntries } from '@mood-habit-journal/domain/testing';
 import {
   buildImportContext,
-  DEFAULT_IMPORT_CHOICES,
   EMPTY_IMPORT_RECORDS,
 } from '@mood-habit-journal/domain/testing/import-context';
 import { buildDaylioCsv } from '@mood-habit-journal/domain/testing/import-files';

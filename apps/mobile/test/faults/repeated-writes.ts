@@ -1,4 +1,9 @@
-import { addDays, listDates, parseImportFile } from '@mood-habit-journal/domain';
+import {
+  addDays,
+  DEFAULT_IMPORT_CHOICES,
+  listDates,
+  parseImportFile,
+} from '@mood-habit-journal/domain';
 import {
   buildHabit,
   buildHabitLog,
@@ -64,12 +69,10 @@ function importVersion(database: Database, version: number) {
   const dates = listFileDates(version);
   const rows = dates.map((date) => `${date},20:00,good,,Note of ${date}`);
   const bytes = Buffer.from(['full_date,time,mood,activities,note', ...rows].join('\n'));
-  return importDiary(
-    database,
-    parseImportFile(bytes),
-    { kindsByActivityName: new Map(), weekdaysByHabitId: new Map() },
-    { getTagLabel: (tag) => tag.key, now: new Date(`${dates.at(-1)}T21:00`) },
-  );
+  return importDiary(database, parseImportFile(bytes), DEFAULT_IMPORT_CHOICES, {
+    getTagLabel: (tag) => tag.key,
+    now: new Date(`${dates.at(-1)}T21:00`),
+  });
 }
 
 function restoreVersion(database: Database, version: number) {

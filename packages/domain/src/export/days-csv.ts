@@ -1,4 +1,4 @@
-import { getHabitDayStatus, type Habit, type HabitLog, indexHabitLogs } from '../habit';
+import { getHabitDayStatus, type Habit, type HabitLog, indexHabitLogs, sortHabits } from '../habit';
 import type { LocalDate } from '../local-date';
 import { mergeWithDefaultTags, type MoodTag } from '../mood';
 import type { UserRecords } from '../user-data';
@@ -9,7 +9,7 @@ export function serializeDaysCsv(
   records: UserRecords,
   getTagLabel: (tag: MoodTag) => string,
 ): string {
-  const habits = [...records.habits].sort((a, b) => a.sort - b.sort);
+  const habits = sortHabits(records.habits);
   const labelsByTagKey = new Map(
     mergeWithDefaultTags(records.moodTags).map((tag) => [tag.key, getTagLabel(tag)]),
   );

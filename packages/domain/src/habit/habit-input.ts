@@ -33,6 +33,18 @@ export const habitInputSchema = v.pipe(
 
 export type HabitInput = v.InferOutput<typeof habitInputSchema>;
 
+/** Cycles through the colors by `habitCount`, so that consecutive habits differ. */
+export function createBlankHabitInput(habitCount: number): HabitInput {
+  return {
+    name: '',
+    icon: 'check',
+    color: HABIT_COLORS[habitCount % HABIT_COLORS.length] ?? HABIT_COLORS[0],
+    frequency: 'daily',
+    weekdays: [],
+    archived: false,
+  };
+}
+
 export function createHabit(input: HabitInput, id: string, sort: number, now: Date): Habit {
   const today = toLocalDate(now);
   return {

@@ -1,10 +1,10 @@
-import type { Habit } from './habit';
+import { type Habit, sortHabits } from './habit';
 
 export const FREE_HABIT_LIMIT = 5;
 
 /** Returns the habits that are not archived, ordered by `sort`. */
 export function getActiveHabits(habits: Habit[]): Habit[] {
-  return habits.filter((habit) => !habit.archived).sort((a, b) => a.sort - b.sort);
+  return sortHabits(habits).filter((habit) => !habit.archived);
 }
 
 /** Returns whether one more habit may be added or unarchived. */

@@ -61,3 +61,8 @@ export interface HabitLog {
   /** True for an imported day that was skipped or not due: it counts as unscheduled. */
   skipped: boolean;
 }
+
+/** Returns a copy of `habits` in the user's order. */
+export function sortHabits(habits: Habit[]): Habit[] {
+  return [...habits].sort((a, b) => a.sort - b.sort);
+}

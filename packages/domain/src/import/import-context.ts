@@ -23,3 +23,8 @@ export interface ImportChoices {
   kindsByActivityName: ReadonlyMap<string, ActivityKind>;
   weekdaysByHabitId: ReadonlyMap<string, Weekday[]>;
 }
+
+export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
+  kindsByActivityName: new Map(),
+  weekdaysByHabitId: new Map(),
+};

@@ -1,4 +1,4 @@
-export type { ActivityKind, ImportChoices, ImportContext, ImportRecords } from './import-context';
+export * from './import-context';
 export { ImportError, type ImportErrorCode } from './import-error';
 export { type ImportFormat, isImportFile } from './import-format';
 export { type ImportedDiary, OMISSION_KINDS } from './imported-diary';

@@ -2,13 +2,10 @@ import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { buildUserData } from '../../testing';
-import {
-  buildImportContext,
-  DEFAULT_IMPORT_CHOICES,
-  EMPTY_IMPORT_RECORDS,
-} from '../../testing/import-context';
+import { buildImportContext, EMPTY_IMPORT_RECORDS } from '../../testing/import-context';
 import { IMPORT_FIXTURE_NAMES, readImportFixture } from '../../testing/import-fixtures';
 import { parseBackup, serializeBackup } from '../backup';
+import { DEFAULT_IMPORT_CHOICES } from './import-context';
 import { ImportError } from './import-error';
 import { parseImportFile } from './parse-import-file';
 import { planImport } from './plan-import';

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { buildHabit, buildHabitLog } from '../../testing';
-import { buildImportContext, DEFAULT_IMPORT_CHOICES } from '../../testing/import-context';
+import { buildImportContext } from '../../testing/import-context';
 import { buildDaylioCsv, buildLoopArchive } from '../../testing/import-files';
 import { listHabitDays } from '../habit';
+import { DEFAULT_IMPORT_CHOICES } from './import-context';
 import { parseImportFile } from './parse-import-file';
 import { planImport } from './plan-import';
 

@@ -1,4 +1,10 @@
-import { applyHabitInput, createHabit, type Habit, HABIT_COLORS, type HabitInput } from '../habit';
+import {
+  applyHabitInput,
+  createBlankHabitInput,
+  createHabit,
+  type Habit,
+  type HabitInput,
+} from '../habit';
 import {
   addDays,
   countDaysBetween,
@@ -88,14 +94,7 @@ function buildHabit(
   sort: number,
   today: LocalDate,
 ): Habit {
-  const dailyInput: HabitInput = {
-    name: source.name,
-    icon: 'check',
-    color: HABIT_COLORS[sort % HABIT_COLORS.length] ?? HABIT_COLORS[0],
-    frequency: 'daily',
-    weekdays: [],
-    archived: false,
-  };
+  const dailyInput = { ...createBlankHabitInput(sort), name: source.name };
   const currentInput: HabitInput =
     weekdays.length < DAYS_PER_WEEK
       ? { ...dailyInput, frequency: 'weekdays', weekdays }

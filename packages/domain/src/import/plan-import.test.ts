@@ -1,12 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { buildJournalEntry, buildMoodEntry, buildMoodTag } from '../../testing';
-import {
-  buildImportContext,
-  DEFAULT_IMPORT_CHOICES,
-  EMPTY_IMPORT_RECORDS,
-} from '../../testing/import-context';
+import { buildImportContext, EMPTY_IMPORT_RECORDS } from '../../testing/import-context';
 import { buildDaylioCsv } from '../../testing/import-files';
 import { IMPORT_FIXTURE_NAMES, readImportFixture } from '../../testing/import-fixtures';
+import { DEFAULT_IMPORT_CHOICES } from './import-context';
 import { parseImportFile } from './parse-import-file';
 import { planImport } from './plan-import';
 

@@ -6,8 +6,9 @@ import {
   buildMoodEntry,
   buildMoodTag,
 } from '../../testing';
-import { buildImportContext, DEFAULT_IMPORT_CHOICES } from '../../testing/import-context';
+import { buildImportContext } from '../../testing/import-context';
 import { buildDaylioCsv, buildLoopArchive } from '../../testing/import-files';
+import { DEFAULT_IMPORT_CHOICES } from './import-context';
 import { parseImportFile } from './parse-import-file';
 import { previewImport } from './preview-import';
 

@@ -1,5 +1,5 @@
 import type { RecordSummary } from '../backup';
-import { FREE_HABIT_LIMIT } from '../habit';
+import { FREE_HABIT_LIMIT, getActiveHabits } from '../habit';
 import { findDateRange, toLocalDate, type Weekday } from '../local-date';
 import { listDatedRecords, removeExistingDates, removeFutureRecords } from './diary-dates';
 import { isDailyHabit, listHabitSources, suggestWeekdays } from './habit-source';
@@ -41,7 +41,7 @@ export function previewImport(
     .filter((match) => !match.existingHabit)
     .map(({ source }) => source);
   const newActiveHabits = newHabits.filter(({ archived }) => !archived);
-  const activeHabits = existingRecords.habits.filter(({ archived }) => !archived);
+  const activeHabits = getActiveHabits(existingRecords.habits);
   // Loop marks days after the export as not due; they hold nothing that the user entered.
   const enteredLogs = fileDiary.habitLogs.filter(({ skipped }) => !skipped);
   const futureDates = listDatedRecords({ ...fileDiary, habitLogs: enteredLogs })

@@ -1,5 +1,5 @@
 import type { AnalysisInput } from '../analysis';
-import { getHabitDayStatus, type Habit } from '../habit';
+import { getHabitDayStatus, type Habit, sortHabits } from '../habit';
 import {
   addDays,
   type DateRange,
@@ -57,9 +57,9 @@ function listUndoneHabits({ habits, habitLogs }: AnalysisInput, today: LocalDate
   const logsByHabitId = new Map(
     habitLogs.filter(({ date }) => date === today).map((log) => [log.habitId, log]),
   );
-  return habits
-    .filter((habit) => getHabitDayStatus(habit, today, logsByHabitId.get(habit.id)) === 'missed')
-    .sort((a, b) => a.sort - b.sort);
+  return sortHabits(habits).filter(
+    (habit) => getHabitDayStatus(habit, today, logsByHabitId.get(habit.id)) === 'missed',
+  );
 }
 
 function findLeastRecentHabit(habits: Habit[], pastStatements: Statement[]): Habit | undefined {

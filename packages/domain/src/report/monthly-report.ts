@@ -4,7 +4,7 @@ import {
   type HeatmapCell,
   type WeekdayMood,
 } from '../analysis';
-import { calculateCompletionRate, type CompletionRate, type Habit } from '../habit';
+import { calculateCompletionRate, type CompletionRate, type Habit, sortHabits } from '../habit';
 import type { Insight } from '../insight';
 import { type DateRange, getMonthRange, isInRange, type LocalDate } from '../local-date';
 import { listTagUsage, MOOD_SCORES, type MoodScore, type TagUsage } from '../mood';
@@ -67,13 +67,11 @@ export function buildMonthlyReport(input: MonthlyReportInput, today: LocalDate):
     })),
     weekdayMoods: calculateWeekdayMoods(entries),
     topTags: listTagUsage(input.moodTags, entries).slice(0, MAX_REPORT_TAG_COUNT),
-    habitRates: [...input.habits]
-      .sort((a, b) => a.sort - b.sort)
-      .flatMap((habit) => {
-        const rate = calculateCompletionRate(habit, input.habitLogs, month, today);
-        const previousRate = calculateCompletionRate(habit, input.habitLogs, previousMonth, today);
-        return rate ? [{ habit, rate, previousRate }] : [];
-      }),
+    habitRates: sortHabits(input.habits).flatMap((habit) => {
+      const rate = calculateCompletionRate(habit, input.habitLogs, month, today);
+      const previousRate = calculateCompletionRate(habit, input.habitLogs, previousMonth, today);
+      return rate ? [{ habit, rate, previousRate }] : [];
+    }),
     insights: selectInsights(input.insights, month),
   };
 }

@@ -1,3 +1,4 @@
+import { createBlankHabitInput } from '@mood-habit-journal/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { observeHabits } from '../../database/habits';
@@ -7,7 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { LoadingState } from '../../ui/loading-state';
 import { HabitForm } from './habit-form';
-import { createBlankHabitInput, listHabitSuggestions } from './habit-presets';
+import { listHabitSuggestions } from './habit-presets';
 
 export function HabitFormScreen({ route }: ScreenProps<'HabitForm'>): ReactNode {
   const { habitId, initialInput } = route.params ?? {};

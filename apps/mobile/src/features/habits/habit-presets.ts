@@ -1,4 +1,4 @@
-import { HABIT_COLORS, type HabitInput } from '@mood-habit-journal/domain';
+import type { HabitInput } from '@mood-habit-journal/domain';
 import type { TFunction } from 'i18next';
 
 export type HabitSuggestion = Pick<HabitInput, 'name' | 'icon' | 'color'>;
@@ -20,16 +20,4 @@ export function listHabitSuggestions(habits: HabitSuggestion[], t: TFunction): H
   })).filter(
     ({ name, icon }) => !habits.some((habit) => habit.name === name || habit.icon === icon),
   );
-}
-
-/** Cycles through the colors by `habitCount`, so that consecutive habits differ. */
-export function createBlankHabitInput(habitCount: number): HabitInput {
-  return {
-    name: '',
-    icon: 'check',
-    color: HABIT_COLORS[habitCount % HABIT_COLORS.length] ?? HABIT_COLORS[0],
-    frequency: 'daily',
-    weekdays: [],
-    archived: false,
-  };
 }

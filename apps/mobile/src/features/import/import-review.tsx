@@ -1,5 +1,5 @@
 import {
-  type ImportChoices,
+  DEFAULT_IMPORT_CHOICES,
   type ImportContext,
   ImportError,
   type MoodScore,
@@ -20,8 +20,6 @@ import { MoodMappingStep } from './mood-mapping-step';
 import { PreviewFooter } from './preview-footer';
 import { PreviewStep } from './preview-step';
 
-const NO_CHOICES: ImportChoices = { kindsByActivityName: new Map(), weekdaysByHabitId: new Map() };
-
 interface ImportReviewProps {
   file: ImportFile;
   onImported: (additions: RecordSummary) => void;
@@ -37,7 +35,7 @@ export function ImportReview({ file, onImported, onRejected }: ImportReviewProps
   const [step, setStep] = useState<'moods' | 'preview'>(moodNames.length > 0 ? 'moods' : 'preview');
   const [scoresByMoodName, setScoresByMoodName] = useState(new Map<string, MoodScore>());
   const [diary, setDiary] = useState(file.diary);
-  const [choices, setChoices] = useState(NO_CHOICES);
+  const [choices, setChoices] = useState(DEFAULT_IMPORT_CHOICES);
   const context = useMemo<ImportContext>(
     () => ({
       existingRecords: file.existingRecords,
@@ -68,7 +66,7 @@ export function ImportReview({ file, onImported, onRejected }: ImportReviewProps
     }
   }, t('dataTransfer.restore.writeFailed'));
 
-  const hasAnswers = scoresByMoodName.size > 0 || choices !== NO_CHOICES;
+  const hasAnswers = scoresByMoodName.size > 0 || choices !== DEFAULT_IMPORT_CHOICES;
   useDiscardConfirmation(hasAnswers && !runImport.isPending);
 
   return step === 'moods' ? (
