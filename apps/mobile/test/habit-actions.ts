@@ -1,16 +1,8 @@
 import { buildHabit } from '@mood-habit-journal/domain/testing';
-import { renderApp, type RenderAppOptions } from './render-app';
-import { pressButton } from './user-actions';
 
 /** Returns daily habits named "Habit 1", "Habit 2" and so on. */
 export function buildNumberedHabits(count: number) {
   return Array.from({ length: count }, (_, sort) =>
     buildHabit({ id: `habit-${sort + 1}`, name: `Habit ${sort + 1}`, sort }),
   );
-}
-
-export async function renderHabitsTab(options?: RenderAppOptions) {
-  const app = await renderApp(options);
-  await pressButton('Habits');
-  return app;
 }

@@ -7,7 +7,7 @@ import { saveRecord } from '../src/database/write-records';
 import { PRO_SUBSCRIPTION } from './fakes/fake-entitlement-store';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { createTestDatabase } from './test-database';
-import { flushUpdates } from './user-actions';
+import { flushUpdates, pressButton } from './user-actions';
 
 configure({ asyncUtilTimeout: 5000 });
 afterEach(() => jest.useRealTimers());
@@ -50,4 +50,13 @@ export async function renderApp(options: RenderAppOptions = {}) {
   render(<App services={{ ...services, openDatabase: async () => database }} />);
   await flushUpdates();
   return { ...services, database, connection };
+}
+
+export async function renderTab(
+  tabName: 'Habits' | 'Insights' | 'Settings',
+  options?: RenderAppOptions,
+) {
+  const app = await renderApp(options);
+  await pressButton(tabName);
+  return app;
 }

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits, renderHabitsTab } from '../habit-actions';
-import { TODAY } from '../render-app';
+import { buildNumberedHabits } from '../habit-actions';
+import { renderTab, TODAY } from '../render-app';
 import { pressButton } from '../user-actions';
 
 it('acceptance check 2: adding a sixth habit on the free tier opens the Paywall', async () => {
-  await renderHabitsTab({ records: { habits: buildNumberedHabits(5) } });
+  await renderTab('Habits', { records: { habits: buildNumberedHabits(5) } });
 
   await pressButton('Add habit');
 
@@ -12,7 +12,7 @@ it('acceptance check 2: adding a sixth habit on the free tier opens the Paywall'
 });
 
 it('acceptance check 11: denied health access disables the sleep challenge with a note', async () => {
-  await renderHabitsTab({
+  await renderTab('Habits', {
     settings: { healthEnabled: true },
     configureServices: ({ healthSource }) => {
       healthSource.addDay({ date: TODAY, sleepMinutes: 480 });

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { BACKUP_V1_DATA } from '../../../test/backup-fixture';
 import { createDeferred } from '../../../test/deferred';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { renderApp, type RenderAppOptions, renderTab } from '../../../test/render-app';
 import { createTemporaryDatabasePath } from '../../../test/temporary-database-path';
 import {
   enterText,
@@ -18,15 +18,9 @@ import type { AuthenticationResult } from '../../services/device-authenticator';
 
 const LOCKED_TITLE = 'Your diary is locked';
 
-async function renderSettings(options?: RenderAppOptions) {
-  const app = await renderApp(options);
-  await pressButton('Settings');
-  return app;
-}
-
 /** Turns the lock on. Later prompts fail until a test changes `deviceAuthenticator.result`. */
 async function renderAppWithLock(options?: RenderAppOptions) {
-  const app = await renderSettings(options);
+  const app = await renderTab('Settings', options);
   await setSwitch('App lock', true);
   app.deviceAuthenticator.result = 'failure';
   app.deviceAuthenticator.prompts.length = 0;
@@ -39,7 +33,7 @@ function queryLockSwitch() {
 
 describe('the switch', () => {
   it('is off by default', async () => {
-    const app = await renderSettings();
+    const app = await renderTab('Settings');
 
     await resumeApp(app);
 
@@ -47,7 +41,7 @@ describe('the switch', () => {
   });
 
   it('causes no prompt while it is off', async () => {
-    const app = await renderSettings();
+    const app = await renderTab('Settings');
 
     await resumeApp(app);
 
@@ -55,7 +49,7 @@ describe('the switch', () => {
   });
 
   it.each(['failure', 'notEnrolled'] as const)('stays off after the result %s', async (result) => {
-    const { deviceAuthenticator } = await renderSettings();
+    const { deviceAuthenticator } = await renderTab('Settings');
     deviceAuthenticator.result = result;
 
     await setSwitch('App lock', true);
@@ -77,7 +71,7 @@ describe('the switch', () => {
   });
 
   it('reports a read-only database', async () => {
-    const { connection } = await renderSettings();
+    const { connection } = await renderTab('Settings');
     setReadOnly(connection, true);
 
     await setSwitch('App lock', true);
@@ -86,7 +80,7 @@ describe('the switch', () => {
   });
 
   it('stays off on a read-only database', async () => {
-    const { connection } = await renderSettings();
+    const { connection } = await renderTab('Settings');
     setReadOnly(connection, true);
 
     await setSwitch('App lock', true);
@@ -258,7 +252,7 @@ describe('the task switcher', () => {
   });
 
   it('shows the content while the lock is off', async () => {
-    const { appLifecycle } = await renderSettings();
+    const { appLifecycle } = await renderTab('Settings');
 
     await flushUpdates(() => appLifecycle.setState('inactive'));
 
@@ -266,7 +260,7 @@ describe('the task switcher', () => {
   });
 
   it('has a preview while the lock is off', async () => {
-    const { appLifecycle } = await renderSettings();
+    const { appLifecycle } = await renderTab('Settings');
 
     await flushUpdates(() => appLifecycle.setState('inactive'));
 

@@ -6,9 +6,9 @@ import {
   buildMoodEntry,
 } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits, renderHabitsTab } from '../../../test/habit-actions';
+import { buildNumberedHabits } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp, type RenderAppOptions, TODAY } from '../../../test/render-app';
+import { renderApp, type RenderAppOptions, renderTab, TODAY } from '../../../test/render-app';
 import { flushUpdates, pressButton, pressControl, resumeApp } from '../../../test/user-actions';
 import { deleteJournalEntry } from '../../database/journal-entries';
 import { saveMoodEntry } from '../../database/mood-entries';
@@ -26,7 +26,7 @@ const ALL_HABITS_RECORDS = {
 const getRing = (name: string) => screen.getByRole('progressbar', { name });
 
 async function renderChallenges(options?: RenderAppOptions) {
-  const app = await renderHabitsTab(options);
+  const app = await renderTab('Habits', options);
   await pressButton('Challenges');
   return app;
 }
@@ -43,7 +43,7 @@ function renderWithHealthDay(day: { steps?: number; sleepMinutes?: number }) {
 
 describe('progress', () => {
   it('counts the active challenges on the Habits tab', async () => {
-    await renderHabitsTab({ records: STREAK_RECORDS });
+    await renderTab('Habits', { records: STREAK_RECORDS });
 
     expect(screen.getByText('1 in progress')).toBeVisible();
   });

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createBackupFile, submitDeleteAll } from '../../../test/data-transfer-actions';
 import { createDeferred } from '../../../test/deferred';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { renderApp, type RenderAppOptions, renderTab } from '../../../test/render-app';
 import { enterText, flushUpdates, pressButton } from '../../../test/user-actions';
 import { fetchEntitlement } from '../../database/entitlement';
 import { fetchUserData } from '../../database/user-data';
@@ -12,15 +12,13 @@ import type { InsightResult } from '../../services/insight-client';
 
 const moodEntries = buildMoodEntries('2026-11-01', Array(30).fill(4));
 
-async function openSettings(options: RenderAppOptions = {}) {
-  const app = await renderApp({ records: { moodEntries }, ...options });
-  await pressButton('Settings');
-  return app;
+function renderSettings(options: RenderAppOptions = {}) {
+  return renderTab('Settings', { records: { moodEntries }, ...options });
 }
 
 describe('backup and export', () => {
   it('shows when a backup file was last created', async () => {
-    const { documentService } = await openSettings();
+    const { documentService } = await renderSettings();
 
     await createBackupFile(documentService);
 
@@ -28,7 +26,7 @@ describe('backup and export', () => {
   });
 
   it('records no backup if the file cannot be written', async () => {
-    const { documentService } = await openSettings();
+    const { documentService } = await renderSettings();
     documentService.shareError = new Error('ENOSPC');
 
     await pressButton(/Create a backup/);
@@ -39,7 +37,7 @@ describe('backup and export', () => {
 
   it("shares the CSV files as one zip with tags in the user's language", async () => {
     const records = { moodEntries: moodEntries.map((entry) => ({ ...entry, tags: ['calm'] })) };
-    const { documentService } = await openSettings({ records });
+    const { documentService } = await renderSettings({ records });
 
     await pressButton(/Export as CSV/);
 
@@ -54,7 +52,7 @@ describe('backup and export', () => {
   });
 
   it('shares a JSON export that is a valid backup', async () => {
-    const { documentService } = await openSettings();
+    const { documentService } = await renderSettings();
 
     await pressButton('Export as JSON');
 
@@ -89,7 +87,7 @@ describe('the backup reminder', () => {
 
 describe('Delete all', () => {
   it('deletes nothing without the confirmation word', async () => {
-    const { database } = await openSettings();
+    const { database } = await renderSettings();
 
     await submitDeleteAll('yes');
 
@@ -107,7 +105,7 @@ describe('Delete all', () => {
   });
 
   it('returns to Onboarding', async () => {
-    await openSettings();
+    await renderSettings();
 
     await submitDeleteAll();
 
@@ -115,7 +113,7 @@ describe('Delete all', () => {
   });
 
   it('removes the generated files', async () => {
-    const { documentService } = await openSettings();
+    const { documentService } = await renderSettings();
     await createBackupFile(documentService);
 
     await submitDeleteAll();
@@ -124,7 +122,7 @@ describe('Delete all', () => {
   });
 
   it('cancels the reminders', async () => {
-    const { reminderScheduler } = await openSettings({
+    const { reminderScheduler } = await renderSettings({
       settings: { reminderTimes: ['21:00'] },
       configureServices: (services) => {
         services.reminderScheduler.permission = 'granted';
@@ -139,7 +137,7 @@ describe('Delete all', () => {
 
   it('discards a server reply that arrives afterwards', async () => {
     const response = createDeferred<InsightResult>();
-    const { database, insightClient } = await openSettings({
+    const { database, insightClient } = await renderSettings({
       configureServices: (services) => {
         services.insightClient.result = response.promise;
       },
@@ -153,7 +151,7 @@ describe('Delete all', () => {
   });
 
   it('reads the entitlement from the store again', async () => {
-    const { database, clock } = await openSettings({ isPaid: true });
+    const { database, clock } = await renderSettings({ isPaid: true });
     clock.localTime = '2027-01-06T12:30';
 
     await submitDeleteAll();
@@ -165,7 +163,7 @@ describe('Delete all', () => {
   });
 
   it('keeps the typed word with an error if the database is read-only', async () => {
-    const { connection } = await openSettings();
+    const { connection } = await renderSettings();
     setReadOnly(connection, true);
 
     await submitDeleteAll();

@@ -1,7 +1,7 @@
 import { buildHabit } from '@mood-habit-journal/domain/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderHabitsTab } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
+import { renderTab } from '../../../test/render-app';
 import {
   enterText,
   flushUpdates,
@@ -13,13 +13,13 @@ import {
 import { fetchHabits } from '../../database/habits';
 
 async function renderNewHabitForm() {
-  const app = await renderHabitsTab();
+  const app = await renderTab('Habits');
   await pressButton('Add habit');
   return app;
 }
 
 async function renderEditHabitForm() {
-  const app = await renderHabitsTab({ records: { habits: [buildHabit()] } });
+  const app = await renderTab('Habits', { records: { habits: [buildHabit()] } });
   await pressButton(/^Run,/);
   await pressButton('Edit habit');
   return app;
@@ -58,7 +58,7 @@ describe('adding a habit', () => {
   });
 
   it.each([
-    { source: 'empty state', renderScreen: () => renderHabitsTab() },
+    { source: 'empty state', renderScreen: () => renderTab('Habits') },
     { source: 'form', renderScreen: renderNewHabitForm },
   ])('fills in a suggestion from the $source', async ({ renderScreen }) => {
     const { database } = await renderScreen();

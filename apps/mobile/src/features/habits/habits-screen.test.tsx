@@ -1,7 +1,8 @@
 import { buildHabit, buildHabitLog } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits, renderHabitsTab } from '../../../test/habit-actions';
+import { buildNumberedHabits } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
+import { renderTab } from '../../../test/render-app';
 import { pressButton, pressControl, resumeApp, setSwitch } from '../../../test/user-actions';
 import { fetchHabits } from '../../database/habits';
 
@@ -16,20 +17,20 @@ const queryPaywallHeading = () => screen.queryByRole('heading', { name: 'Get mor
 const getHabitNames = () => screen.getAllByText(/^Habit \d$/).map((text) => text.props.children);
 
 async function renderRunDetail() {
-  const app = await renderHabitsTab({ records: RUN_RECORDS });
+  const app = await renderTab('Habits', { records: RUN_RECORDS });
   await pressButton(/^Run,/);
   return app;
 }
 
 describe('the list', () => {
   it('shows the weekdays of a weekday habit', async () => {
-    await renderHabitsTab({ records: { habits: [buildHabit({ weekdays: [1, 3] })] } });
+    await renderTab('Habits', { records: { habits: [buildHabit({ weekdays: [1, 3] })] } });
 
     expect(screen.getByText('Mon · Wed')).toBeVisible();
   });
 
   it('extends the streak after the habit is ticked on Today', async () => {
-    await renderHabitsTab({ records: RUN_RECORDS });
+    await renderTab('Habits', { records: RUN_RECORDS });
 
     await pressButton('Today');
     await pressControl('checkbox', 'Run');
@@ -39,7 +40,7 @@ describe('the list', () => {
   });
 
   it('resets the streak when an undone day ends', async () => {
-    const app = await renderHabitsTab({ records: RUN_RECORDS });
+    const app = await renderTab('Habits', { records: RUN_RECORDS });
 
     await resumeApp(app, '2027-01-07T08:00');
 
@@ -47,7 +48,9 @@ describe('the list', () => {
   });
 
   it('keeps the order after a failed move', async () => {
-    const { connection } = await renderHabitsTab({ records: { habits: buildNumberedHabits(2) } });
+    const { connection } = await renderTab('Habits', {
+      records: { habits: buildNumberedHabits(2) },
+    });
     await pressButton('Reorder habits');
     setReadOnly(connection, true);
 
@@ -62,7 +65,7 @@ describe('the free limit', () => {
   const fiveActiveHabits = [...buildNumberedHabits(5), buildHabit({ archived: true, sort: 5 })];
 
   it('lets a subscriber add a sixth habit', async () => {
-    await renderHabitsTab({ records: { habits: buildNumberedHabits(5) }, isPaid: true });
+    await renderTab('Habits', { records: { habits: buildNumberedHabits(5) }, isPaid: true });
 
     await pressButton('Add habit');
     await pressButton('Read');
@@ -72,7 +75,7 @@ describe('the free limit', () => {
   });
 
   it('opens the Paywall when the detail screen unarchives a sixth habit', async () => {
-    await renderHabitsTab({ records: { habits: fiveActiveHabits } });
+    await renderTab('Habits', { records: { habits: fiveActiveHabits } });
 
     await pressButton(/^Run, Archived/);
     await pressButton('Unarchive');
@@ -81,7 +84,7 @@ describe('the free limit', () => {
   });
 
   it('opens the Paywall when the form unarchives a sixth habit', async () => {
-    await renderHabitsTab({ records: { habits: fiveActiveHabits } });
+    await renderTab('Habits', { records: { habits: fiveActiveHabits } });
     await pressButton(/^Run, Archived/);
     await pressButton('Edit habit');
 
@@ -92,7 +95,7 @@ describe('the free limit', () => {
   });
 
   it('offers no editing on a read-only habit', async () => {
-    await renderHabitsTab({ records: { habits: buildNumberedHabits(6) } });
+    await renderTab('Habits', { records: { habits: buildNumberedHabits(6) } });
 
     await pressButton(/^Habit 6, Read-only/);
 
@@ -102,7 +105,7 @@ describe('the free limit', () => {
   });
 
   it('makes the sixth habit writable when another is archived', async () => {
-    await renderHabitsTab({ records: { habits: buildNumberedHabits(6) } });
+    await renderTab('Habits', { records: { habits: buildNumberedHabits(6) } });
 
     await pressButton(/^Habit 1,/);
     await pressButton('Archive');
@@ -111,7 +114,7 @@ describe('the free limit', () => {
   });
 
   it('applies the limit to the new order after a move', async () => {
-    await renderHabitsTab({ records: { habits: buildNumberedHabits(6) } });
+    await renderTab('Habits', { records: { habits: buildNumberedHabits(6) } });
 
     await pressButton('Reorder habits');
     await pressButton('Move up: Habit 6');

@@ -2,7 +2,7 @@ import { buildMoodEntry } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../test/fakes/fake-services';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp, type RenderAppOptions, TODAY } from '../../../test/render-app';
+import { renderApp, type RenderAppOptions, renderTab, TODAY } from '../../../test/render-app';
 import { flushUpdates, pressButton, resumeApp, setSwitch } from '../../../test/user-actions';
 import { createDeferred } from '../../../test/deferred';
 import type { Database } from '../../database/database';
@@ -21,10 +21,8 @@ function grantAccess({ healthSource }: FakeServices) {
   healthSource.addDay({ date: '2025-02-28', steps: 1000 });
 }
 
-async function renderSettings(options: RenderAppOptions = {}) {
-  const app = await renderApp({ configureServices: grantAccess, ...options });
-  await pressButton('Settings');
-  return app;
+function renderSettings(options: RenderAppOptions = {}) {
+  return renderTab('Settings', { configureServices: grantAccess, ...options });
 }
 
 function renderConnectedSettings(options: RenderAppOptions = {}) {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { PRO_SUBSCRIPTION } from '../../../test/fakes/fake-entitlement-store';
 import { fetchAllInsights, SEVEN_DAYS, SIX_DAYS } from '../../../test/insight-records';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { renderApp, renderTab } from '../../../test/render-app';
 import {
   advanceTime,
   flushUpdates,
@@ -19,14 +19,8 @@ const SUPPORT_TITLE = 'It’s been a hard few days';
 const AD_TEXT = 'Test ad';
 const LOW_DAYS = { moodEntries: buildMoodEntries('2027-01-04', [1, 1, 1]) };
 
-async function openInsights(options: RenderAppOptions) {
-  const app = await renderApp(options);
-  await pressButton('Insights');
-  return app;
-}
-
 function openFailedInsight(retryAfterMs?: number) {
-  return openInsights({
+  return renderTab('Insights', {
     records: SEVEN_DAYS,
     configureServices: ({ insightClient }) => {
       insightClient.result = { status: 'failed', retryAfterMs };
@@ -38,7 +32,7 @@ describe('paid cards', () => {
   it.each([/Weekly insight/, /Daily coaching/])(
     'opens the Paywall from %s for a free user',
     async (name) => {
-      await openInsights({ records: SIX_DAYS });
+      await renderTab('Insights', { records: SIX_DAYS });
 
       await pressButton(name);
 
@@ -47,7 +41,7 @@ describe('paid cards', () => {
   );
 
   it.each([WEEKLY_TEXT, COACHING_TEXT])('shows %s after an upgrade', async (text) => {
-    const { entitlementStore } = await openInsights({ records: SIX_DAYS });
+    const { entitlementStore } = await renderTab('Insights', { records: SIX_DAYS });
 
     await flushUpdates(() => entitlementStore.setSubscription(PRO_SUBSCRIPTION));
 
@@ -55,7 +49,10 @@ describe('paid cards', () => {
   });
 
   it('shows "not enough data" for a week with three logged days', async () => {
-    await openInsights({ isPaid: true, records: { moodEntries: SIX_DAYS.moodEntries.slice(1) } });
+    await renderTab('Insights', {
+      isPaid: true,
+      records: { moodEntries: SIX_DAYS.moodEntries.slice(1) },
+    });
 
     expect(screen.getByText(/Not enough data for last week/)).toBeVisible();
   });
@@ -64,7 +61,7 @@ describe('paid cards', () => {
     ['coaching', 'day', ['coaching-2027-01-05', 'coaching-2027-01-06']],
     ['weekly', 'week', ['weekly-2027-01-03']],
   ])('generates one %s insight a %s', async (kind, _period, expectedIds) => {
-    const app = await openInsights({ isPaid: true, records: SIX_DAYS });
+    const app = await renderTab('Insights', { isPaid: true, records: SIX_DAYS });
     await screen.findByText(COACHING_TEXT);
 
     await resumeApp(app, '2027-01-07T08:00');
@@ -76,7 +73,7 @@ describe('paid cards', () => {
   });
 
   it("drops yesterday's coaching from the queue", async () => {
-    const app = await openInsights({
+    const app = await renderTab('Insights', {
       isPaid: true,
       records: SIX_DAYS,
       configureServices: ({ networkMonitor }) => networkMonitor.setOnline(false),
@@ -106,7 +103,7 @@ describe('paid cards', () => {
   });
 
   it('keeps received coaching readable after a downgrade', async () => {
-    const { entitlementStore } = await openInsights({ isPaid: true, records: SIX_DAYS });
+    const { entitlementStore } = await renderTab('Insights', { isPaid: true, records: SIX_DAYS });
     await screen.findByText(COACHING_TEXT);
 
     await flushUpdates(() => entitlementStore.setSubscription(null));

@@ -3,17 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { createDeferred } from '../../../test/deferred';
 import { PRO_SUBSCRIPTION } from '../../../test/fakes/fake-entitlement-store';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp } from '../../../test/render-app';
+import { renderTab } from '../../../test/render-app';
 import { flushUpdates, pressButton, resumeApp } from '../../../test/user-actions';
 
 const expiringSubscription = { ...PRO_SUBSCRIPTION, expiresAt: Date.parse('2027-01-10T12:00') };
 
-async function openSettings(subscription: Subscription | null) {
-  const app = await renderApp({
+function renderSettings(subscription: Subscription | null) {
+  return renderTab('Settings', {
     configureServices: ({ entitlementStore }) => entitlementStore.setSubscription(subscription),
   });
-  await pressButton('Settings');
-  return app;
 }
 
 describe('status', () => {
@@ -22,7 +20,7 @@ describe('status', () => {
     ['Free until Jan 10, 2027', { ...expiringSubscription, isTrial: true }],
     ['Pro is active', expiringSubscription],
   ])('is "%s" after the refresh at launch', async (expectedText, subscription) => {
-    await openSettings(subscription);
+    await renderSettings(subscription);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -34,7 +32,7 @@ describe('status', () => {
   ])(
     'after the expiry with isReachable %s, at %s is "%s"',
     async (isReachable, localTime, expectedText) => {
-      const app = await openSettings(expiringSubscription);
+      const app = await renderSettings(expiringSubscription);
       app.entitlementStore.isReachable = isReachable;
 
       await resumeApp(app, localTime);
@@ -44,7 +42,7 @@ describe('status', () => {
   );
 
   it('keeps the grace period until the device is online again', async () => {
-    const app = await openSettings(expiringSubscription);
+    const app = await renderSettings(expiringSubscription);
     await flushUpdates(() => app.networkMonitor.setOnline(false));
     await resumeApp(app, '2027-01-11T12:00');
     expect(screen.getByText('Pro is active')).toBeOnTheScreen();
@@ -55,7 +53,7 @@ describe('status', () => {
   });
 
   it('ignores a slow response that predates a purchase', async () => {
-    const app = await openSettings(null);
+    const app = await renderSettings(null);
     const slowResponse = createDeferred<null>();
     jest.spyOn(app.entitlementStore, 'getSubscription').mockReturnValueOnce(slowResponse.promise);
     await resumeApp(app);
@@ -72,7 +70,7 @@ describe('Restore purchases', () => {
     ['Your subscription was restored.', PRO_SUBSCRIPTION, 'Pro is active'],
     ['This store account has no active subscription.', null, 'Free plan'],
   ])('reports "%s"', async (expectedToast, restorableSubscription, expectedStatus) => {
-    const { entitlementStore } = await openSettings(null);
+    const { entitlementStore } = await renderSettings(null);
     entitlementStore.restorableSubscription = restorableSubscription;
 
     await pressButton('Restore purchases');
@@ -82,7 +80,7 @@ describe('Restore purchases', () => {
   });
 
   it('reports an unreachable store', async () => {
-    const { entitlementStore } = await openSettings(null);
+    const { entitlementStore } = await renderSettings(null);
     entitlementStore.isReachable = false;
 
     await pressButton('Restore purchases');
@@ -91,7 +89,7 @@ describe('Restore purchases', () => {
   });
 
   it('reports a failed write', async () => {
-    const { connection, entitlementStore } = await openSettings(null);
+    const { connection, entitlementStore } = await renderSettings(null);
     entitlementStore.restorableSubscription = PRO_SUBSCRIPTION;
     setReadOnly(connection, true);
 
@@ -102,7 +100,7 @@ describe('Restore purchases', () => {
 });
 
 it("opens the store's page for the cached product", async () => {
-  const { entitlementStore } = await openSettings(PRO_SUBSCRIPTION);
+  const { entitlementStore } = await renderSettings(PRO_SUBSCRIPTION);
 
   await pressButton('Manage subscription');
 

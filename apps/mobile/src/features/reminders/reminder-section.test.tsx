@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
-import { renderApp } from '../../../test/render-app';
+import { renderApp, renderTab } from '../../../test/render-app';
 import { enterText, pressButton, resumeApp } from '../../../test/user-actions';
 import type { Database } from '../../database/database';
 import { fetchSettings } from '../../database/settings';
@@ -8,16 +8,11 @@ import type { NotificationPermission } from '../../services/reminder-scheduler';
 
 const PERMISSION_NOTE = /Notifications are off for this app/;
 
-async function renderSettings(
-  reminderTimes: string[],
-  permission: NotificationPermission = 'granted',
-) {
-  const app = await renderApp({
+function renderSettings(reminderTimes: string[], permission: NotificationPermission = 'granted') {
+  return renderTab('Settings', {
     settings: { reminderTimes },
     configureServices: ({ reminderScheduler }) => (reminderScheduler.permission = permission),
   });
-  await pressButton('Settings');
-  return app;
 }
 
 async function fetchReminderTimes(database: Database) {
