@@ -125,13 +125,14 @@ describe('the free limit', () => {
 });
 
 describe('the detail screen', () => {
-  it('shows the statistics', async () => {
-    await renderRunDetail();
+  it.each(['Current streak: 2', 'Best streak: 3', 'Completion rate: 50%'])(
+    'shows "%s"',
+    async (expectedLabel) => {
+      await renderRunDetail();
 
-    expect(screen.getByLabelText('Current streak: 2')).toBeVisible();
-    expect(screen.getByLabelText('Best streak: 3')).toBeVisible();
-    expect(screen.getByLabelText('Completion rate: 50%')).toBeVisible();
-  });
+      expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+    },
+  );
 
   it('repairs the streak when a missed day is ticked in the calendar', async () => {
     await renderRunDetail();

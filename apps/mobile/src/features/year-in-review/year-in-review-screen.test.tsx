@@ -63,11 +63,13 @@ describe('a picked year', () => {
     ).toBeOnTheScreen();
   });
 
-  it('lists the highlights', async () => {
-    expect(await screen.findByText('August · average 4.0')).toBeOnTheScreen();
-    expect(screen.getByText('8 days')).toBeOnTheScreen();
-    expect(screen.getByText('Run · 5 days')).toBeOnTheScreen();
-    expect(screen.getByText('Travel')).toBeOnTheScreen();
+  it.each([
+    ['best month', 'August · average 4.0'],
+    ['longest check-in streak', '8 days'],
+    ['longest habit streak', 'Run · 5 days'],
+    ['top tag', 'Travel'],
+  ])('shows the %s', async (_title, expectedText) => {
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it('opens the pattern of the top habit for that year', async () => {
