@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits } from '../habit-actions';
+import { buildNumberedHabits } from '../numbered-habits';
 import { renderTab, TODAY } from '../render-app';
 import { pressButton } from '../user-actions';
 

@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { BACKUP_V1_DATA, BACKUP_V1_TEXT } from '../backup-fixture';
 import { pickBackupFile } from '../data-transfer-actions';
 import type { FakeServices } from '../fakes/fake-services';
-import { buildNumberedHabits } from '../habit-actions';
+import { buildNumberedHabits } from '../numbered-habits';
 import { type RenderAppOptions, TODAY } from '../render-app';
 import { advanceTime, enterText, pressButton, pressControl, setSwitch } from '../user-actions';
 

@@ -6,8 +6,8 @@ import {
   buildMoodEntry,
 } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
+import { buildNumberedHabits } from '../../../test/numbered-habits';
 import { renderApp, type RenderAppOptions, renderTab, TODAY } from '../../../test/render-app';
 import { flushUpdates, pressButton, pressControl, resumeApp } from '../../../test/user-actions';
 import { deleteJournalEntry } from '../../database/journal-entries';

@@ -1,7 +1,7 @@
 import { buildHabit, buildHabitLog } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
+import { buildNumberedHabits } from '../../../test/numbered-habits';
 import { renderTab } from '../../../test/render-app';
 import { pressButton, pressControl, resumeApp, setSwitch } from '../../../test/user-actions';
 import { fetchHabits } from '../../database/habits';

@@ -7,6 +7,7 @@ import {
 } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../test/fakes/fake-services';
+import { buildNumberedHabits } from '../../../test/numbered-habits';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { flushUpdates, pressButton, pressControl, resumeApp } from '../../../test/user-actions';
 
@@ -76,7 +77,7 @@ describe('scheduling', () => {
 });
 
 describe('a completed day', () => {
-  const sixHabits = ['a', 'b', 'c', 'd', 'e', 'f'].map((id, sort) => buildHabit({ id, sort }));
+  const sixHabits = buildNumberedHabits(6);
   const fiveOfSixDone = {
     moodEntries: [buildMoodEntry()],
     habits: sixHabits,

@@ -1,7 +1,7 @@
 import { buildHabit, buildHabitLog, buildMoodEntry } from '@mood-habit-journal/domain/testing';
 import { screen } from '@testing-library/react-native';
-import { buildNumberedHabits } from '../../../test/habit-actions';
 import { setReadOnly } from '../../../test/node-sqlite-connection';
+import { buildNumberedHabits } from '../../../test/numbered-habits';
 import { renderApp, TODAY } from '../../../test/render-app';
 import {
   advanceTime,
@@ -16,7 +16,7 @@ import { fetchLatestMoodEntries, fetchMoodEntry } from '../../database/mood-entr
 const YESTERDAY = '2027-01-05';
 const BOTH_DAYS = { start: YESTERDAY, end: TODAY };
 
-async function goBackDays(dayCount) {
+async function selectEarlierDay(dayCount) {
   for (let index = 0; index < dayCount; index += 1) {
     await pressButton('Previous day');
   }
@@ -42,11 +42,11 @@ describe('check-in', () => {
     ['the screen', () => pressButton('All journal entries')],
     ['the day', () => pressButton('Previous day')],
     ['the app', (app) => flushUpdates(() => app.appLifecycle.setState('background'))],
-  ])('saves a chosen face when the user leaves %s', async (_target, leave) => {
+  ])('saves a chosen face when the user leaves %s', async (_target, leaveTarget) => {
     const app = await renderApp();
     await pressControl('radio', 'Low');
 
-    await leave(app);
+    await leaveTarget(app);
 
     expect(await fetchMoodEntry(app.database, TODAY)).toMatchObject({ score: 2 });
   });
@@ -123,14 +123,14 @@ describe('day selection', () => {
   ])('%i days back, has "Previous day" disabled: %s', async (dayCount, disabled) => {
     await renderApp();
 
-    await goBackDays(dayCount);
+    await selectEarlierDay(dayCount);
 
     expect(screen.getByRole('button', { name: 'Previous day', disabled })).toBeOnTheScreen();
   });
 
   it('saves a check-in to the selected day', async () => {
     const { database } = await renderApp();
-    await goBackDays(2);
+    await selectEarlierDay(2);
 
     await pressControl('radio', 'Good');
     await pressButton('Save');
@@ -140,7 +140,7 @@ describe('day selection', () => {
 
   it('rolls over on return to the foreground', async () => {
     const app = await renderApp();
-    await goBackDays(1);
+    await selectEarlierDay(1);
 
     await resumeApp(app, '2027-01-08T09:00');
 
@@ -200,7 +200,7 @@ describe('habit checklist', () => {
     const { database } = await renderApp({
       records: { habits: [buildHabit({ startDate: TODAY })] },
     });
-    await goBackDays(1);
+    await selectEarlierDay(1);
 
     await pressControl('checkbox', 'Run');
 
