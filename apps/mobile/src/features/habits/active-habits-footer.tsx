@@ -17,7 +17,7 @@ import { Section, SectionTitle } from '../../ui/section';
 import { spacing } from '../../ui/theme-tokens';
 import { ChallengesRow } from './challenges-row';
 import { HabitLimitNotice } from './habit-limit-notice';
-import { listHabitSuggestions } from './habit-presets';
+import { listHabitSuggestions } from './habit-suggestions';
 import { SuggestionGrid } from './suggestion-lists';
 
 const MAX_HABIT_COUNT_WITH_SUGGESTIONS = 2;

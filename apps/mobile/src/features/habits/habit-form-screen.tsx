@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useScreenTitle } from '../../navigation/use-screen-title';
 import { LoadingState } from '../../ui/loading-state';
 import { HabitForm } from './habit-form';
-import { listHabitSuggestions } from './habit-presets';
+import { listHabitSuggestions } from './habit-suggestions';
 
 export function HabitFormScreen({ route }: ScreenProps<'HabitForm'>): ReactNode {
   const { habitId, initialInput } = route.params ?? {};

@@ -10,7 +10,7 @@ import { ScrollScreen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { TextField } from '../../ui/text-field';
 import { AppearanceFields } from './appearance-fields';
-import type { HabitSuggestion } from './habit-presets';
+import type { HabitSuggestion } from './habit-suggestions';
 import { ScheduleField } from './schedule-field';
 import { SuggestionCarousel } from './suggestion-lists';
 import { translateFieldError } from './translate-field-error';

@@ -7,7 +7,7 @@ import { Column } from '../../ui/layout';
 import { SectionTitle } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme-tokens';
-import type { HabitSuggestion } from './habit-presets';
+import type { HabitSuggestion } from './habit-suggestions';
 
 /** In points at a font scale of 1. */
 const MIN_GRID_COLUMN_WIDTH = 140;
