@@ -1,4 +1,4 @@
-import type { DailyRecord, FactorPattern } from '../src';
+import type { DailyRecord, FactorPattern } from '../src/analysis';
 import { fitLeastSquares } from '../src/analysis/least-squares';
 
 const SIGNIFICANCE_LEVEL = 0.05;

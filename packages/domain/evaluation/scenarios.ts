@@ -1,4 +1,4 @@
-import type { Weekday } from '../src';
+import type { Weekday } from '../src/local-date';
 
 interface SimulatedDay {
   weekday: Weekday;

@@ -1,12 +1,6 @@
 import { randomLcg, randomNormal, randomUniform } from 'd3-random';
-import {
-  addDays,
-  type DailyRecord,
-  DAYS_PER_WEEK,
-  getTrailingRange,
-  getWeekday,
-  listDates,
-} from '../src';
+import type { DailyRecord } from '../src/analysis';
+import { addDays, DAYS_PER_WEEK, getTrailingRange, getWeekday, listDates } from '../src/local-date';
 import type { Scenario } from './scenarios';
 
 type Interval = [min: number, max: number];

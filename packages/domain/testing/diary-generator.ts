@@ -1,15 +1,14 @@
 import { randomLcg, randomNormal } from 'd3-random';
+import { type Habit, isHabitScheduled } from '../src/habit';
 import {
   getTrailingRange,
   getWeekday,
-  type Habit,
-  isHabitScheduled,
   listDates,
   type LocalDate,
-  type MoodScore,
   toLocalInstant,
-  type UserRecords,
-} from '../src';
+} from '../src/local-date';
+import type { MoodScore } from '../src/mood';
+import type { UserRecords } from '../src/user-data';
 import { buildHabit, buildHabitLog } from './record-builders';
 
 interface DiaryOptions {

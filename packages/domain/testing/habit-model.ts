@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { addDays, applyHabitInput, type HabitLog, type Weekday, WEEKDAYS } from '../src';
+import { applyHabitInput, type HabitLog } from '../src/habit';
+import { addDays, type Weekday, WEEKDAYS } from '../src/local-date';
 import { buildHabit, buildHabitLog } from './record-builders';
 
 /** Day index 0 is a Sunday, so a day's weekday is its index modulo 7. Index 9 is a leap day. */

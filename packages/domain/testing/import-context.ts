@@ -1,4 +1,5 @@
-import { type ImportContext, type ImportRecords, toLocalInstant } from '../src';
+import type { ImportContext, ImportRecords } from '../src/import';
+import { toLocalInstant } from '../src/local-date';
 
 export const EMPTY_IMPORT_RECORDS: ImportRecords = {
   moodEntries: [],

@@ -1,12 +1,7 @@
-import {
-  createHabit,
-  type Habit,
-  type HabitLog,
-  type JournalEntry,
-  type MoodEntry,
-  type MoodTag,
-  toLocalInstant,
-} from '../src';
+import { createHabit, type Habit, type HabitLog } from '../src/habit';
+import type { JournalEntry } from '../src/journal';
+import { toLocalInstant } from '../src/local-date';
+import type { MoodEntry, MoodTag } from '../src/mood';
 
 const DEFAULT_DATE = '2027-01-06';
 const DEFAULT_TIMESTAMP = Date.UTC(2027, 0, 6, 12);

@@ -1,4 +1,6 @@
-import { addDays, type HabitLog, type LocalDate, type MoodEntry, type MoodScore } from '../src';
+import type { HabitLog } from '../src/habit';
+import { addDays, type LocalDate } from '../src/local-date';
+import type { MoodEntry, MoodScore } from '../src/mood';
 import { buildHabitLog, buildMoodEntry } from './record-builders';
 
 /** Returns an entry for each consecutive day from `startDate`, except where the score is null. */

@@ -1,30 +1,25 @@
 import fc from 'fast-check';
+import { type Challenge, CHALLENGE_KEYS, CHALLENGE_STATES } from '../src/challenge';
 import {
-  type Challenge,
-  CHALLENGE_KEYS,
-  CHALLENGE_STATES,
-  DEFAULT_TAG_KEYS,
-  fromEpochDay,
   type Habit,
   HABIT_COLORS,
   HABIT_FREQUENCIES,
   HABIT_ICONS,
   type HabitLog,
-  type HealthDay,
-  type Insight,
-  INSIGHT_KINDS,
-  INSIGHT_STATUSES,
-  type JournalEntry,
-  LANGUAGES,
+} from '../src/habit';
+import type { HealthDay } from '../src/health';
+import { type Insight, INSIGHT_KINDS, INSIGHT_STATUSES } from '../src/insight';
+import type { JournalEntry } from '../src/journal';
+import { fromEpochDay, WEEKDAYS } from '../src/local-date';
+import {
+  DEFAULT_TAG_KEYS,
   MOOD_SCORES,
   type MoodEntry,
   type MoodTag,
-  type Settings,
   TAG_KINDS,
-  THEME_PREFERENCES,
-  type UserData,
-  WEEKDAYS,
-} from '../src';
+} from '../src/mood';
+import { LANGUAGES, type Settings, THEME_PREFERENCES } from '../src/settings';
+import type { UserData } from '../src/user-data';
 
 const text = fc.oneof(
   fc.string({ unit: 'grapheme' }),

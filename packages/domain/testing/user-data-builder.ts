@@ -1,4 +1,5 @@
-import { DEFAULT_SETTINGS, type UserData } from '../src';
+import { DEFAULT_SETTINGS } from '../src/settings';
+import type { UserData } from '../src/user-data';
 
 /** Returns the data of an onboarded user with no records. */
 export function buildUserData(overrides: Partial<UserData> = {}): UserData {
