@@ -5,4 +5,3 @@ export * from './parse-backup';
 export * from './record-summary';
 export * from './restored-settings';
 export { serializeBackup } from './serialize-backup';
-export type { BackupTableName } from './tables';

@@ -1,4 +1,4 @@
-export type ImportErrorCode =
+type ImportErrorCode =
   | 'unknownFormat'
   | 'ownBackup'
   | 'databaseFile'

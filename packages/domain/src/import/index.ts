@@ -1,5 +1,5 @@
 export * from './import-context';
-export { ImportError, type ImportErrorCode } from './import-error';
+export { ImportError } from './import-error';
 export { type ImportFormat, isImportFile } from './import-format';
 export { type ImportedDiary, OMISSION_KINDS } from './imported-diary';
 export type { MatchedActivity } from './match-activities';

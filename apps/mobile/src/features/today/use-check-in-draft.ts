@@ -7,7 +7,7 @@ import { useLifecycleListener } from '../../hooks/use-lifecycle-listener';
 import { useAppNavigation } from '../../navigation/routes';
 import { useShowToast } from '../../ui/toast';
 
-export interface CheckInDraft {
+interface CheckInDraft {
   date: LocalDate;
   score: MoodScore | null;
   tags: string[];
