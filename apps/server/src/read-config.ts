@@ -16,20 +16,20 @@ export interface Config {
   rateLimits: RateLimitOptions;
 }
 
-const text = Joi.string().empty('');
-const positiveInteger = Joi.number().integer().positive().empty('');
+const stringSchema = Joi.string().empty('');
+const positiveIntegerSchema = Joi.number().integer().positive().empty('');
 
 const environmentSchema = Joi.object({
-  HOST: text.hostname().default('127.0.0.1'),
+  HOST: stringSchema.hostname().default('127.0.0.1'),
   PORT: Joi.number().port().empty('').default(3000),
-  LOG_LEVEL: text.valid('info', 'warn', 'error', 'silent').default('info'),
+  LOG_LEVEL: stringSchema.valid('info', 'warn', 'error', 'silent').default('info'),
   TRUSTED_PROXIES: Joi.array().items(Joi.string().ip()).default([]),
-  MODEL_URI: text.default(DEFAULT_MODEL_URI),
-  MODEL_THREADS: positiveInteger,
+  MODEL_URI: stringSchema.default(DEFAULT_MODEL_URI),
+  MODEL_THREADS: positiveIntegerSchema,
   MIN_TOKEN_PROBABILITY: Joi.number().min(0).max(1).empty('').default(0.8),
-  RATE_LIMIT_PER_INSTALL: positiveInteger.default(30),
-  RATE_LIMIT_PER_ADDRESS: positiveInteger.default(600),
-  VALKEY_URL: text.uri({ scheme: ['redis', 'rediss'] }),
+  RATE_LIMIT_PER_INSTALL: positiveIntegerSchema.default(30),
+  RATE_LIMIT_PER_ADDRESS: positiveIntegerSchema.default(600),
+  VALKEY_URL: stringSchema.uri({ scheme: ['redis', 'rediss'] }),
 }).unknown();
 
 /** Throws an error that names the first invalid variable of `environment`. */

@@ -1,3 +1,4 @@
+import { INSIGHT_TIMEOUT_MS } from '@mood-habit-journal/domain';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './build-app';
 import { generateMessage } from './generation/generate-message';
@@ -6,8 +7,8 @@ import type { LanguageModel } from './model/language-model';
 import { MessagePool } from './pool/message-pool';
 import type { Config } from './read-config';
 
-// Below the app's 15 s timeout.
-const MISS_TIMEOUT_MS = 12_000;
+const NETWORK_ALLOWANCE_MS = 3000;
+const MISS_TIMEOUT_MS = INSIGHT_TIMEOUT_MS - NETWORK_ALLOWANCE_MS;
 
 /** Closing the result finishes the open requests, then stops using `model`. */
 export async function startServer(config: Config, model: LanguageModel): Promise<FastifyInstance> {

@@ -33,7 +33,8 @@ function buildGrammar({ topic, language }: MessageKey): string {
   const sentenceRules = ROLES_BY_TOPIC[topic].map((role) => {
     const [example] = examples[role];
     const placeholders = listPlaceholders(example).map((placeholder) => `"${placeholder}"`);
-    return `(${[`[${characters}]`, ...placeholders].join(' | ')})+ "${example.slice(-1)}"`;
+    const finalPunctuation = example.slice(-1);
+    return `(${[`[${characters}]`, ...placeholders].join(' | ')})+ "${finalPunctuation}"`;
   });
   return `root ::= ${sentenceRules.join(` "${sentenceSeparator}" `)}`;
 }

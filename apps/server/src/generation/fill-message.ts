@@ -2,6 +2,7 @@ import {
   type CoachingStats,
   type FactorStats,
   type InsightRequest,
+  MINUTES_PER_HOUR,
   type PatternStats,
   SLEEP_MINUTES_THRESHOLD,
   STEP_COUNT_THRESHOLD,
@@ -10,8 +11,6 @@ import { LOCALES } from '../locales';
 import type { Phrases } from '../locales/locale';
 import { fillPlaceholders } from './placeholders';
 import { getQuantityFormatter, type QuantityFormatter } from './quantity-formatter';
-
-const MINUTES_PER_HOUR = 60;
 
 type PlaceholderValues = Record<string, string>;
 
@@ -62,7 +61,7 @@ function formatPatternValues(
       };
     case 'habit_change':
       return {
-        habit: fillPlaceholders(phrases.habit, { name: stats.habit }),
+        habit: formatHabit(stats.habit, phrases),
         days: fillPlaceholders(phrases.habitChange, {
           days: formatDays(stats.days_done),
           daysBefore: formatDays(stats.days_before),
@@ -94,6 +93,10 @@ function formatPatternValues(
   }
 }
 
+function formatHabit(name: string, phrases: Phrases): string {
+  return fillPlaceholders(phrases.habit, { name });
+}
+
 function selectFactorComparison({ candidate }: FactorStats, phrases: Phrases): string {
   return candidate === 'next_day' ? phrases.nextDayComparison : phrases.sameDayComparison;
 }
@@ -114,7 +117,7 @@ function formatCoachingValues(
     case 'continue_habit':
     case 'plan_habit':
       return {
-        habit: fillPlaceholders(phrases.habit, { name: stats.habit }),
+        habit: formatHabit(stats.habit, phrases),
         days: fillPlaceholders(phrases.habitProgress, {
           doneCount: stats.days_done,
           days: formatDays(stats.days_scheduled),
@@ -122,7 +125,7 @@ function formatCoachingValues(
       };
     case 'start_habit':
     case 'gentle_habit':
-      return { habit: fillPlaceholders(phrases.habit, { name: stats.habit }) };
+      return { habit: formatHabit(stats.habit, phrases) };
     case 'rest':
     case 'reflect':
     case 'savor':

@@ -17,6 +17,7 @@ export const SENTENCE_RULES = {
   earlyEvidence: { type: 'finding', requiredTerms: ['uncertainty'] },
   likelyEvidence: { type: 'finding', requiredTerms: ['probability'] },
   strongEvidence: { type: 'finding' },
+  // As a 'question' it could presuppose a direction or a cause: "What made it better?"
   weekQuestion: { type: 'finding' },
   moreData: { type: 'finding' },
   habitDue: { type: 'finding' },

@@ -41,6 +41,10 @@ export const MESSAGE_KEYS: MessageKey[] = (Object.keys(ROLES_BY_TOPIC) as Topic[
   (topic) => LANGUAGES.map((language) => ({ topic, language })),
 );
 
+export function isSameKey(first: MessageKey, second: MessageKey): boolean {
+  return first.topic === second.topic && first.language === second.language;
+}
+
 export function serializeKey({ topic, language }: MessageKey): string {
   return `${language}:${topic}`;
 }

@@ -16,7 +16,9 @@ export interface Phrases {
   days: PluralForms;
   higher: string;
   lower: string;
+  /** The condition that selects the days of a comparison, in the grammatical form that it needs. */
   factors: Record<NonNullable<FactorStats['factor_type']>, string>;
+  /** The habit as a noun phrase in the model's own sentence. */
   habit: string;
   sameDayComparison: string;
   nextDayComparison: string;

@@ -10,8 +10,8 @@ export interface BackgroundJob {
 }
 
 /**
- * Yields one job per generation, without end. Each pass over `keys` adds one message to every key,
- * with a bounded number of attempts, so a key that the model cannot word does not block the rest.
+ * Yields an infinite sequence of generations. Each pass over `keys` adds one message to every key,
+ * in a bounded number of attempts, so a key whose messages are all rejected blocks no other.
  * After the last pass, the keys are renewed in turn at a low rate.
  */
 export function* scheduleBackgroundJobs(
@@ -20,9 +20,10 @@ export function* scheduleBackgroundJobs(
 ): Generator<BackgroundJob, never> {
   for (let targetCount = 1; targetCount <= MAX_MESSAGES_PER_KEY; targetCount++) {
     for (const key of keys) {
-      let attemptCount = 0;
-      while (store.countMessages(key) < targetCount && attemptCount++ < MAX_ATTEMPTS_PER_PASS) {
-        yield { key, delayMs: 0 };
+      for (let attempt = 0; attempt < MAX_ATTEMPTS_PER_PASS; attempt++) {
+        if (store.countMessages(key) < targetCount) {
+          yield { key, delayMs: 0 };
+        }
       }
     }
   }

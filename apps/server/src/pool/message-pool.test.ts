@@ -37,15 +37,31 @@ it('generates once for all requests that miss the same key', async () => {
   (await waitForAttempt(1)).resolve('message');
 
   expect(await messages).toEqual(['message', 'message']);
+});
+
+it('resumes background generation after a miss', async () => {
+  const { pool, waitForAttempt } = await startPool();
+  pool.getMessage(MISS_KEY);
+
+  (await waitForAttempt(1)).resolve('message');
+
   expect((await waitForAttempt(2)).key).toEqual(BACKGROUND_KEY);
 });
 
 it('preempts a background generation for a miss', async () => {
-  const { pool, waitForAttempt, onError } = await startPool();
+  const { pool, waitForAttempt } = await startPool();
 
   pool.getMessage(MISS_KEY);
 
   expect((await waitForAttempt(1)).key).toEqual(MISS_KEY);
+});
+
+it('does not report a preemption as an error', async () => {
+  const { pool, waitForAttempt, onError } = await startPool();
+
+  pool.getMessage(MISS_KEY);
+  await waitForAttempt(1);
+
   expect(onError).not.toHaveBeenCalled();
 });
 

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
-import type { MessageKey } from '../generation/topics';
+import { isSameKey, type MessageKey } from '../generation/topics';
 import { type BackgroundJob, scheduleBackgroundJobs } from './background-schedule';
 import { MessageStore } from './message-store';
 import { MissQueue } from './miss-queue';
@@ -16,13 +15,14 @@ interface MessagePoolOptions {
   onError(error: unknown): void;
 }
 
+type JobState = { type: 'delay' } | { type: 'background'; key: MessageKey } | { type: 'miss' };
+
 /** Serves validated messages from memory, and runs the model for one key at a time. */
 export class MessagePool {
   private readonly store = new MessageStore();
   private readonly missQueue = new MissQueue();
   private jobController = new AbortController();
-  /** Undefined while the current job serves a miss. Has no `key` during its delay. */
-  private backgroundJob: { key?: MessageKey } | undefined;
+  private jobState: JobState = { type: 'delay' };
   private worker: Promise<void> | undefined;
   private isStopped = false;
 
@@ -51,10 +51,11 @@ export class MessagePool {
 
   /** Aborts the background job, unless it is already generating `missKey`. */
   private preemptBackgroundJob(missKey: MessageKey): void {
-    if (this.backgroundJob && !isDeepStrictEqual(this.backgroundJob.key, missKey)) {
+    const state = this.jobState;
+    if (state.type === 'delay' || (state.type === 'background' && !isSameKey(state.key, missKey))) {
       this.jobController.abort();
     }
-    this.backgroundJob = undefined;
+    this.jobState = { type: 'miss' };
   }
 
   private async runJobs(): Promise<void> {
@@ -64,9 +65,11 @@ export class MessagePool {
       const { signal } = this.jobController;
       const missKey = this.missQueue.getFirstKey();
       try {
-        await (missKey
-          ? this.generateIntoStore(missKey, signal)
-          : this.runBackgroundJob(backgroundJobs.next().value, signal));
+        if (missKey) {
+          await this.generateIntoStore(missKey, signal);
+        } else {
+          await this.runBackgroundJob(backgroundJobs.next().value, signal);
+        }
       } catch (error) {
         if (!signal.aborted) {
           this.options.onError(error);
@@ -80,9 +83,9 @@ export class MessagePool {
     { key, delayMs }: BackgroundJob,
     signal: AbortSignal,
   ): Promise<void> {
-    this.backgroundJob = {};
+    this.jobState = { type: 'delay' };
     await sleep(delayMs, undefined, { signal });
-    this.backgroundJob = { key };
+    this.jobState = { type: 'background', key };
     await this.generateIntoStore(key, signal);
   }
 

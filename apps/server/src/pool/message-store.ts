@@ -16,7 +16,12 @@ export class MessageStore {
 
   getNextMessage(key: MessageKey): string | undefined {
     const entry = this.entries.get(serializeKey(key));
-    return entry?.messages[entry.readCount++ % entry.messages.length];
+    if (entry === undefined) {
+      return undefined;
+    }
+    const message = entry.messages[entry.readCount % entry.messages.length];
+    entry.readCount += 1;
+    return message;
   }
 
   countMessages(key: MessageKey): number {

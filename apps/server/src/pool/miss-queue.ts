@@ -1,4 +1,4 @@
-import { type MessageKey, serializeKey } from '../generation/topics';
+import { isSameKey, type MessageKey } from '../generation/topics';
 
 interface Miss {
   key: MessageKey;
@@ -43,6 +43,6 @@ export class MissQueue {
   }
 
   private listMisses(key: MessageKey): Miss[] {
-    return [...this.misses].filter((miss) => serializeKey(miss.key) === serializeKey(key));
+    return [...this.misses].filter((miss) => isSameKey(miss.key, key));
   }
 }

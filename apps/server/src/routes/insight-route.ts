@@ -7,7 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import { fillMessage } from '../generation/fill-message';
 import { selectTopic } from '../generation/select-topic';
 import type { MessageKey } from '../generation/topics';
-import { insightRequestSchema } from '../validation/request-schema';
+import { insightRequestSchema } from './request-schema';
 import { createRateLimitHook, type RateLimitOptions } from './rate-limit-hook';
 
 const MAX_BODY_BYTES = 4096;

@@ -1,10 +1,8 @@
 import { hash } from 'node:crypto';
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { INSTALL_ID_HEADER } from '@mood-habit-journal/domain';
+import { INSTALL_ID_HEADER, MS_PER_MINUTE } from '@mood-habit-journal/domain';
 import type { FastifyInstance, FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
 import { connectValkey } from './connect-valkey';
-
-const TIME_WINDOW_MS = 60_000;
 
 export interface RateLimitOptions {
   /** Requests a minute. */
@@ -20,7 +18,7 @@ export async function createRateLimitHook(
 ): Promise<onRequestAsyncHookHandler> {
   await app.register(fastifyRateLimit, {
     global: false,
-    timeWindow: TIME_WINDOW_MS,
+    timeWindow: MS_PER_MINUTE,
     redis: valkeyUrl === undefined ? undefined : await connectValkey(app, valkeyUrl),
     // A pooled response is cheap, so an outage of Valkey suspends the limits, not the service.
     skipOnError: true,

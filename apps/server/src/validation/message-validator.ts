@@ -63,8 +63,9 @@ function parseSentences(
   });
 }
 
-/** Matches a sentence with the punctuation of `example`, and no lowercase word or placeholder first. */
+/** Matches a sentence that starts with no lowercase letter and is punctuated like `example`. */
 function buildSentencePattern(characters: string, example: string): string {
   const opening = example.startsWith('¿') ? '¿' : '';
-  return `(${opening}(?=[\\p{Lu}\\p{Lo}])(?:[${characters}]|\\{\\w+\\})+[${example.slice(-1)}])`;
+  const finalPunctuation = example.slice(-1);
+  return `(${opening}(?=[\\p{Lu}\\p{Lo}])(?:[${characters}]|\\{\\w+\\})+[${finalPunctuation}])`;
 }

@@ -106,7 +106,7 @@ function hasRepeatedWord({ role, text }: Sentence, { examples }: Locale): boolea
   );
 }
 
-/** A model that garbles a language gives its own text a low probability where it goes wrong. */
+/** Detects ungrammatical text, which usually contains a token of low probability. */
 function hasUncertainWording(sentence: Sentence, { contextLength, examples }: Locale): boolean {
   return sentence.uncertainSpans.some(
     (span) => !occursInExamples(sentence, span, UNCERTAIN_CONTEXT_FACTOR * contextLength, examples),

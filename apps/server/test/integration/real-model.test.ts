@@ -32,7 +32,7 @@ it.each([
     expected: 'the habit “Run” on 2 of the 7 days',
   },
   { kind: 'prompt', stats: { score: 2, tags: ['stressed'] }, expected: /^[A-Z][^\d{}]+\?$/ },
-])('words a message of kind $kind with SmolLM2', async ({ kind, stats, expected }) => {
+])('generates a message of kind $kind with SmolLM2', async ({ kind, stats, expected }) => {
   const text = await waitForInsightText(server.url, { kind, language: 'en', stats });
 
   expect(text).toMatch(expected);

@@ -22,7 +22,7 @@ const MAX_SCORE = Math.max(...MOOD_SCORES);
 const MAX_GAP = MAX_SCORE - MIN_SCORE;
 
 // joi's own `max` counts UTF-16 units, and the app counts code points.
-const name = Joi.string()
+const habit = Joi.string()
   .pattern(/\S/, 'non-blank')
   .custom((value: string, helpers) =>
     countCharacters(value) > MAX_HABIT_NAME_LENGTH
@@ -34,12 +34,12 @@ const weekday = Joi.valid(...WEEKDAYS);
 const average = Joi.number().min(MIN_SCORE).max(MAX_SCORE).precision(1);
 const gap = Joi.number().min(-MAX_GAP).max(MAX_GAP).precision(1).invalid(0);
 const dayCount = Joi.number().integer().min(MIN_GROUP_DAY_COUNT).max(ANALYSIS_DAY_COUNT);
-const weekDayCount = Joi.number().integer().min(0).max(DAYS_PER_WEEK);
+const dayCountInWeek = Joi.number().integer().min(0).max(DAYS_PER_WEEK);
 const establishedEvidence = Joi.valid('likely', 'strong');
 
 const factorFields = {
   factor_type: Joi.valid(...STATS_FACTOR_TYPES).optional(),
-  habit: name.when('factor_type', {
+  habit: habit.when('factor_type', {
     is: Joi.valid('sleep', 'steps').required(),
     then: Joi.forbidden(),
   }),
@@ -49,9 +49,9 @@ const factorFields = {
 };
 
 const progressFields = {
-  habit: name,
-  days_scheduled: weekDayCount.min(2),
-  days_done: weekDayCount.min(1).max(Joi.ref('days_scheduled')),
+  habit,
+  days_scheduled: dayCountInWeek.min(2),
+  days_done: dayCountInWeek.min(1).max(Joi.ref('days_scheduled')),
 };
 
 const FIELDS_BY_CANDIDATE: Record<NonNullable<PatternStats['candidate']>, Joi.SchemaMap> = {
@@ -59,9 +59,9 @@ const FIELDS_BY_CANDIDATE: Record<NonNullable<PatternStats['candidate']>, Joi.Sc
   next_day: { ...factorFields, evidence: establishedEvidence },
   mood_change: { average, gap },
   habit_change: {
-    habit: name,
-    days_done: weekDayCount,
-    days_before: weekDayCount.invalid(Joi.ref('days_done')),
+    habit,
+    days_done: dayCountInWeek,
+    days_before: dayCountInWeek.invalid(Joi.ref('days_done')),
   },
   stable_weekday: { weekday, average, days_logged: dayCount },
   best_day: { weekday, score, average },
@@ -69,23 +69,23 @@ const FIELDS_BY_CANDIDATE: Record<NonNullable<PatternStats['candidate']>, Joi.Sc
 };
 
 const FIELDS_BY_ACTION: Record<CoachingAction, Joi.SchemaMap> = {
-  linked_habit: { habit: name, gap: gap.positive(), evidence: establishedEvidence },
+  linked_habit: { habit, gap: gap.positive(), evidence: establishedEvidence },
   continue_habit: progressFields,
   plan_habit: progressFields,
-  start_habit: { habit: name },
-  gentle_habit: { habit: name },
+  start_habit: { habit },
+  gentle_habit: { habit },
   rest: {},
   reflect: {},
   savor: {},
 };
 
-const patternStats = Joi.alternatives().conditional('.candidate', {
+const patternStatsSchema = Joi.alternatives().conditional('.candidate', {
   is: Joi.exist(),
   then: buildUnionSchema('candidate', FIELDS_BY_CANDIDATE),
   otherwise: Joi.object(FIELDS_BY_CANDIDATE.factor),
 });
 
-const promptStats = Joi.object({
+const promptStatsSchema = Joi.object({
   score,
   tags: Joi.array()
     .items(Joi.valid(...DEFAULT_TAG_KEYS).optional())
@@ -98,9 +98,9 @@ export const insightRequestSchema = Joi.object<InsightRequest>({
   stats: Joi.alternatives().conditional('kind', {
     switch: [
       { is: 'coaching', then: buildUnionSchema('action', FIELDS_BY_ACTION) },
-      { is: 'prompt', then: promptStats },
+      { is: 'prompt', then: promptStatsSchema },
     ],
-    otherwise: patternStats,
+    otherwise: patternStatsSchema,
   }),
 })
   .label('body')
