@@ -2,11 +2,11 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
-const WASM_MODULES = [
-  'sql.js/dist/sql-wasm-browser.wasm',
-  'canvaskit-wasm/bin/full/canvaskit.wasm',
+const WASM_PATHS = [
+  require.resolve('sql.js/dist/sql-wasm-browser.wasm'),
+  require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
 ];
 
-for (const modulePath of WASM_MODULES) {
-  cpSync(require.resolve(modulePath), path.join('public/wasm', path.basename(modulePath)));
+for (const filePath of WASM_PATHS) {
+  cpSync(filePath, path.join('public/wasm', path.basename(filePath)));
 }
