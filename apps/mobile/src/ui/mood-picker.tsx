@@ -57,6 +57,8 @@ function MoodOption({ score, isSelected, faceScale, onPress }: MoodOptionProps):
   const { colors } = useTheme();
   const faceSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 42 : 52;
   const label = t(`mood.score.${score}`);
+  // A label without a space shrinks instead of breaking inside a word.
+  const maxLineCount = label.includes(' ') ? 2 : 1;
   return (
     <Touchable
       role="radio"
@@ -72,7 +74,7 @@ function MoodOption({ score, isSelected, faceScale, onPress }: MoodOptionProps):
         <MoodFace score={score} size={faceSize} />
       </SpringScale>
       <FittedLabel
-        numberOfLines={2}
+        numberOfLines={maxLineCount}
         style={isSelected && [styles.selectedLabel, { color: colors.accent }]}
       >
         {label}
@@ -82,7 +84,7 @@ function MoodOption({ score, isSelected, faceScale, onPress }: MoodOptionProps):
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row' },
+  group: { flexDirection: 'row', gap: 2 },
   option: { flex: 1, gap: spacing.xs },
   ring: { alignSelf: 'center', padding: 1, borderWidth: 3, borderRadius: radius.full },
   selectedLabel: { fontWeight: '600' },

@@ -4,6 +4,7 @@ import {
   isHabitDue,
   type LocalDate,
 } from '@mood-habit-journal/domain';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,7 @@ export function HabitChecklist({ date }: { date: LocalDate }): ReactNode {
       ))}
       {dueHabits.some((habit) => !writableHabits.includes(habit)) && (
         <ButtonRow
+          icon={ArrowUpDown}
           title={t('today.chooseHabits')}
           description={t('habits.limit.reached', { limit: FREE_HABIT_LIMIT })}
           onPress={() => navigation.navigate('Tabs', { screen: 'Habits' })}
