@@ -1,3 +1,4 @@
+import { writeSync } from 'node:fs';
 import { loadLanguageModel } from './model/llama-language-model';
 import { readConfig } from './read-config';
 import { startServer } from './start-server';
@@ -10,7 +11,8 @@ try {
   await server.close();
   await model.dispose();
 } catch (error) {
-  console.error(error instanceof Error ? error.message : error);
+  // The progress bar of an unfinished download buffers process.stderr, which would lose the message.
+  writeSync(process.stderr.fd, `${error instanceof Error ? error.message : error}\n`);
   process.exit(1);
 }
 

@@ -1,8 +1,10 @@
-import { getLlama, LlamaLogLevel, resolveChatWrapper, resolveModelFile } from 'node-llama-cpp';
+import { getLlama, LlamaLogLevel, resolveChatWrapper } from 'node-llama-cpp';
 import type { LanguageModel } from './language-model';
+import { resolveModelPath } from './resolve-model-path';
 import { sampleCompletion } from './sample-completion';
 
 const CONTEXT_TOKEN_COUNT = 2048;
+const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 export interface ModelOptions {
   /** A Hugging Face URI, which is downloaded once, or an absolute path. */
@@ -25,7 +27,7 @@ export async function loadLanguageModel(options: ModelOptions): Promise<Language
 }
 
 async function loadLlamaModel({ modelUri, threadCount }: ModelOptions): Promise<LanguageModel> {
-  const modelPath = await resolveModelFile(modelUri);
+  const modelPath = await resolveModelPath(modelUri, DOWNLOAD_IDLE_TIMEOUT_MS);
   const llama = await getLlama({ build: 'never', logLevel: LlamaLogLevel.error });
   const model = await llama.loadModel({ modelPath });
   const context = await model.createContext({
