@@ -6,7 +6,7 @@ import { useLocale } from '../../i18n/language-provider';
 import { Card } from '../../ui/card';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
-import { formatPeriod } from './format-period';
+import { formatInsightPeriod } from './format-insight-period';
 import { InsightCardHeader } from './insight-card-header';
 import { RetryRow } from './retry-row';
 
@@ -25,7 +25,7 @@ export function InsightCard({ insight, isHighlighted }: InsightCardProps): React
     <Card background={isHighlighted ? 'accentMuted' : 'surface'}>
       <InsightCardHeader
         kind={insight.kind}
-        caption={formatPeriod(insight, today, locale)}
+        caption={formatInsightPeriod(insight, today, locale)}
         trailing={status === 'pending' && <Spinner />}
       />
       <Text>{getInsightText(insight, locale)}</Text>

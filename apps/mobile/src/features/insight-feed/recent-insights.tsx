@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { formatPeriod } from './format-period';
+import { formatInsightPeriod } from './format-insight-period';
 import { InsightCardHeader } from './insight-card-header';
 
 /** Covers two days: a first insight, a weekly one and two of coaching. */
@@ -29,7 +29,7 @@ export function RecentInsights(): ReactNode {
       <Card key={insight.id} onPress={() => navigation.navigate('Tabs', { screen: 'Insights' })}>
         <InsightCardHeader
           kind={insight.kind}
-          caption={formatPeriod(insight, today, locale)}
+          caption={formatInsightPeriod(insight, today, locale)}
           trailing={<Icon icon={ChevronRight} size={20} />}
         />
         <Text variant="callout">{getInsightText(insight, locale)}</Text>

@@ -6,7 +6,11 @@ import {
 } from '@mood-habit-journal/domain';
 import type { Locale } from '../../i18n/locale';
 
-export function formatPeriod(insight: Insight, today: LocalDate, { t, formatter }: Locale): string {
+export function formatInsightPeriod(
+  insight: Insight,
+  today: LocalDate,
+  { t, formatter }: Locale,
+): string {
   if (insight.kind === 'coaching') {
     return formatter.formatDate(getCoachingDate(insight), 'full');
   }
