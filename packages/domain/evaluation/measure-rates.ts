@@ -1,5 +1,4 @@
-import { analyzeFactors, type DailyRecord, type FactorPattern } from '../src/analysis';
-import { DAYS_PER_WEEK } from '../src/local-date';
+import { analyzeFactors, type DailyRecord, DAYS_PER_WEEK, type FactorPattern } from '../src';
 import { selectByLargestGap, selectByTTest } from './baselines';
 import type { Scenario } from './scenarios';
 import { FIRST_FACTOR_ID, simulateUsers, type SimulationOptions } from './simulator';

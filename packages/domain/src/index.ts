@@ -1,9 +1,11 @@
-// Named exports only, so that knip reports each one that no app imports.
+// Named exports only, so that knip reports each one that nothing imports.
 export {
   ANALYSIS_DAY_COUNT,
   type AnalysisInput,
+  analyzeFactors,
   buildHeatmapCells,
   buildMoodOverview,
+  type DailyRecord,
   EVIDENCE_LEVELS,
   type EvidenceLevel,
   type Factor,
