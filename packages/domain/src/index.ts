@@ -36,7 +36,6 @@ export {
   DELETE_CONFIRMATION_WORD,
   isDeleteConfirmation,
   isEmptyDiary,
-  MAX_BACKUP_SIZE_MB,
   parseBackup,
   type RecordSummary,
   resolveRestoredSettings,
@@ -262,7 +261,7 @@ export {
   type ThemePreference,
 } from './settings';
 export { countCharacters, foldText } from './text';
-export type { UserData, UserRecords } from './user-data';
+export { MAX_FILE_SIZE_MB, type UserData, type UserRecords } from './user-data';
 export {
   buildYearInReview,
   MIN_REVIEW_PERIOD_DAY_COUNT,

@@ -193,10 +193,10 @@ describe('parseBackup', () => {
 
 describe('assertBackupSize', () => {
   it('accepts 100 MB', () => {
-    expect(() => assertBackupSize(104_857_600)).not.toThrow();
+    expect(() => assertBackupSize(100_000_000)).not.toThrow();
   });
 
   it('rejects one byte over 100 MB', () => {
-    expect(() => assertBackupSize(104_857_601)).toThrow('tooLarge');
+    expect(() => assertBackupSize(100_000_001)).toThrow('tooLarge');
   });
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { isImportFile } from '../import';
 import type { Settings } from '../settings';
-import type { UserData } from '../user-data';
+import { MAX_FILE_SIZE_BYTES, type UserData } from '../user-data';
 import { assertIntegrity } from './assert-integrity';
 import { BackupError } from './backup-error';
 import { parseJsonFile } from './parse-json-file';
@@ -19,9 +19,6 @@ import {
   settingsTable,
 } from './tables';
 
-export const MAX_BACKUP_SIZE_MB = 100;
-const BYTES_PER_MB = 1024 * 1024;
-
 const documentSchema = v.looseObject({
   schema_version: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
@@ -29,7 +26,7 @@ type BackupDocument = v.InferOutput<typeof documentSchema>;
 
 /** Throws a `BackupError` if a file of `sizeBytes` must not be read. */
 export function assertBackupSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_BACKUP_SIZE_MB * BYTES_PER_MB) {
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
     throw new BackupError({ code: 'tooLarge', sizeBytes });
   }
 }

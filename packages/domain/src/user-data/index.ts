@@ -1,1 +1,2 @@
 export * from './user-data';
+export * from './file-size-limit';

@@ -1,4 +1,4 @@
-import { MAX_BACKUP_SIZE_MB } from '@mood-habit-journal/domain';
+import { MAX_FILE_SIZE_MB } from '@mood-habit-journal/domain';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/formatter';
 import type { RestoreFailure } from './use-restore-preview';
@@ -11,7 +11,7 @@ export function formatRestoreFailure(
 ): string {
   switch (failure.code) {
     case 'tooLarge':
-      return t('dataTransfer.failure.tooLarge', { limit: MAX_BACKUP_SIZE_MB });
+      return t('dataTransfer.failure.tooLarge', { limit: MAX_FILE_SIZE_MB });
     case 'invalidTable':
       return t('dataTransfer.failure.invalidTable', { table: failure.table });
     case 'invalidRecord':
