@@ -5,11 +5,14 @@ import {
   LlamaGrammarEvaluationState,
   type LlamaModel,
   type Token,
+  TokenBias,
 } from 'node-llama-cpp';
 import type { Completion, CompletionRequest } from './language-model';
 import { scoreTokens } from './score-tokens';
 
 const SAMPLING_OPTIONS = { temperature: 0.8, minP: 0.15 };
+// Favors the examples' tokens. Without it, a fluent model paraphrases beyond what can be validated.
+const EXAMPLE_LOGIT_BIAS = 4;
 // An abort takes effect only between two batches.
 const PROMPT_BATCH_TOKEN_COUNT = 32;
 const PARTIAL_CHARACTER_PATTERN = /\uFFFD+$/;
@@ -51,11 +54,13 @@ export async function sampleCompletion(
 async function sampleTokens(
   sequence: LlamaContextSequence,
   inputTokens: Token[],
-  { grammar, maxTokens, seed }: CompletionRequest,
+  { examples, grammar, maxTokens, seed }: CompletionRequest,
   signal?: AbortSignal,
 ): Promise<Token[]> {
   const grammarEvaluationState = await createGrammarState(sequence.model, grammar);
-  const options = { ...SAMPLING_OPTIONS, seed, grammarEvaluationState };
+  const exampleTokens = examples.flatMap(({ response }) => sequence.model.tokenize(response));
+  const tokenBias = TokenBias.for(sequence.model).set(exampleTokens, { logit: EXAMPLE_LOGIT_BIAS });
+  const options = { ...SAMPLING_OPTIONS, seed, grammarEvaluationState, tokenBias };
   const outputTokens: Token[] = [];
   for await (const token of sequence.evaluate(inputTokens, options)) {
     signal?.throwIfAborted();
