@@ -4,6 +4,7 @@ import { App } from '../src/app-root/app';
 import { entitlementTable } from '../src/database/models/entitlement-table';
 import { updateSettings } from '../src/database/settings';
 import { saveRecord } from '../src/database/write-records';
+import type { Services } from '../src/services/services';
 import { PRO_SUBSCRIPTION } from './fakes/fake-entitlement-store';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { createTestDatabase } from './test-database';
@@ -45,11 +46,15 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const services = createFakeServices(localTime, isPaid);
   options.configureServices?.(services);
 
+  await renderWithServices({ ...services, openDatabase: async () => database });
+  return { ...services, database, connection };
+}
+
+export async function renderWithServices(services: Services): Promise<void> {
   // Timers fire only inside act(): in `advanceTime`, `waitFor` and the `findBy` queries.
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  render(<App services={{ ...services, openDatabase: async () => database }} />);
+  render(<App services={services} />);
   await flushUpdates();
-  return { ...services, database, connection };
 }
 
 export async function renderTab(

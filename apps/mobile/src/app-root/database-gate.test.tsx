@@ -1,10 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { listAccessibilityViolations } from '../../test/accessibility-violations';
 import { createFakeServices } from '../../test/fakes/fake-services';
+import { renderWithServices } from '../../test/render-app';
 import { createTestDatabase } from '../../test/test-database';
-import { flushUpdates, pressButton } from '../../test/user-actions';
+import { pressButton } from '../../test/user-actions';
 import { updateSettings } from '../database/settings';
-import { App } from './app';
 
 async function renderAppWithFailedOpen() {
   const { database } = await createTestDatabase();
@@ -14,8 +14,7 @@ async function renderAppWithFailedOpen() {
     .fn()
     .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'))
     .mockResolvedValue(database);
-  render(<App services={{ ...services, openDatabase }} />);
-  await flushUpdates();
+  await renderWithServices({ ...services, openDatabase });
   return services;
 }
 
