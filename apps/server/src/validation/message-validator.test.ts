@@ -137,6 +137,7 @@ it.each([
     'You have {habit} planned for today. Try pairing it with a meal.',
   ],
   ['malformed', 'en', 'plan_habit', '{habit} on {days}. Try picking a time for it today.'],
+  ['incomplete', 'de', 'tasks_prompt', 'Lass dir Zeit. Was hast du heute bei deinen Aufgaben?'],
   ['malformed', 'es', 'high_prompt', 'Piensa en tu día. Qué te hizo sonreír hoy?'],
 ])('returns %s in %s for %s', (expectedReason, language, topic, text) => {
   expect(validateText(language, topic, text)).toBe(expectedReason);

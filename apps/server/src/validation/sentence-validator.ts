@@ -40,7 +40,13 @@ export interface Sentence {
 }
 
 export type SentenceDefect =
-  ForbiddenTermGroup | 'placeholder' | 'missingTerm' | 'length' | 'repetition' | 'uncertain';
+  | ForbiddenTermGroup
+  | 'placeholder'
+  | 'missingTerm'
+  | 'length'
+  | 'incomplete'
+  | 'repetition'
+  | 'uncertain';
 
 export function findSentenceDefect(sentence: Sentence, locale: Locale): SentenceDefect | undefined {
   const { type, requiredTerms = [] }: SentenceRule = SENTENCE_RULES[sentence.role];
@@ -58,6 +64,9 @@ export function findSentenceDefect(sentence: Sentence, locale: Locale): Sentence
   }
   if (!hasExpectedLength(sentence, locale)) {
     return 'length';
+  }
+  if (isIncomplete(sentence, locale)) {
+    return 'incomplete';
   }
   if (hasRepeatedWord(sentence, locale)) {
     return 'repetition';
@@ -95,6 +104,14 @@ function hasExpectedLength({ role, text }: Sentence, { examples }: Locale): bool
   return (
     text.length >= MIN_LENGTH_RATIO * Math.min(...exampleLengths) &&
     text.length <= MAX_LENGTH_RATIO * Math.max(...exampleLengths)
+  );
+}
+
+/** Returns whether the sentence is a proper prefix of an example, ended by early punctuation. */
+function isIncomplete({ role, text }: Sentence, { examples }: Locale): boolean {
+  const textWithoutPunctuation = text.slice(0, -1);
+  return examples[role].some(
+    (example) => example !== text && example.startsWith(textWithoutPunctuation),
   );
 }
 
