@@ -1,13 +1,9 @@
 import { areDueHabitsDone, getWritableHabits, type LocalDate } from '@mood-habit-journal/domain';
-import type { Observable } from 'rxjs';
+import { combineLatest, distinctUntilChanged, map, type Observable } from 'rxjs';
 import type { Database } from './database';
-import { fetchHabitLogs } from './habit-logs';
-import { fetchHabits } from './habits';
-import { habitLogTable } from './models/habit-log-table';
-import { habitTable } from './models/habit-table';
-import { moodEntryTable } from './models/mood-entry-table';
-import { fetchMoodEntry } from './mood-entries';
-import { observeTables } from './read-records';
+import { observeHabitLogs } from './habit-logs';
+import { observeHabits } from './habits';
+import { observeMoodEntry } from './mood-entries';
 
 /** Emits whether `date` has a mood, and no due habit that the user could still tick. */
 export function observeIsDayComplete(
@@ -15,12 +11,15 @@ export function observeIsDayComplete(
   date: LocalDate,
   isPaid: boolean,
 ): Observable<boolean> {
-  return observeTables(database, [moodEntryTable, habitTable, habitLogTable], async () => {
-    if (!(await fetchMoodEntry(database, date))) {
-      return false;
-    }
-    const habits = getWritableHabits(await fetchHabits(database), isPaid);
-    const logs = await fetchHabitLogs(database, { start: date, end: date });
-    return areDueHabitsDone(habits, logs, date);
-  });
+  return combineLatest([
+    observeMoodEntry(database, date),
+    observeHabits(database),
+    observeHabitLogs(database, { start: date, end: date }),
+  ]).pipe(
+    map(
+      ([entry, habits, logs]) =>
+        entry !== null && areDueHabitsDone(getWritableHabits(habits, isPaid), logs, date),
+    ),
+    distinctUntilChanged(),
+  );
 }
