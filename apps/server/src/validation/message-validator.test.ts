@@ -162,3 +162,14 @@ it.each([
 
   expect(reason).toBe(expectedReason);
 });
+
+it('rejects an improbable token after a switch from one example to another', () => {
+  const text =
+    'Parece que os últimos dias tenham sido pesados. Vá com calma e escolha um momento leve para {habit}.';
+
+  const reason = validateText('pt', 'gentle_habit', text, {
+    tokens: [{ start: 26, end: 30, probability: 0.47 }],
+  });
+
+  expect(reason).toBe('uncertain');
+});

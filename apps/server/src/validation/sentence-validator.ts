@@ -1,14 +1,14 @@
 import { listPlaceholders, removePlaceholders } from '../generation/placeholders';
 import { SENTENCE_RULES, type SentenceRole, type SentenceRule } from '../generation/sentence-roles';
-import type { Examples, ForbiddenTermGroup, Locale } from '../locales/locale';
+import type { ForbiddenTermGroup, Locale } from '../locales/locale';
 import type { TextSpan } from '../model/language-model';
 import { countWords } from './count-words';
 import { findTerms } from './find-terms';
 
 const MIN_LENGTH_RATIO = 0.5;
 const MAX_LENGTH_RATIO = 1.3;
-// A shorter context lets ungrammatical splices of two examples through.
-const UNCERTAIN_CONTEXT_FACTOR = 2;
+// In units of `contextLength`. A wrong word ending often follows an improbable token.
+const LOOKAHEAD_FACTOR = 2;
 
 const ALWAYS_FORBIDDEN: ForbiddenTermGroup[] = [
   'number',
@@ -94,7 +94,7 @@ function hasExpectedPlaceholders(sentence: Sentence, locale: Locale): boolean {
     placeholders.every((placeholder) => {
       const start = sentence.text.indexOf(placeholder);
       const span = { start, end: start + placeholder.length };
-      return occursInExamples(sentence, span, locale.contextLength, locale.examples);
+      return occursInExamples(sentence, span, locale);
     })
   );
 }
@@ -123,19 +123,26 @@ function hasRepeatedWord({ role, text }: Sentence, { examples }: Locale): boolea
   );
 }
 
-/** Detects ungrammatical text, which usually contains a token of low probability. */
-function hasUncertainWording(sentence: Sentence, { contextLength, examples }: Locale): boolean {
-  return sentence.uncertainSpans.some(
-    (span) => !occursInExamples(sentence, span, UNCERTAIN_CONTEXT_FACTOR * contextLength, examples),
-  );
+/**
+ * Detects ungrammatical text, which usually contains a token of low probability. Such a token is
+ * allowed only while the sentence still equals the start of an example: a check of its neighbors
+ * alone would accept the first half of one example joined to the second half of another.
+ */
+function hasUncertainWording(
+  { role, text, uncertainSpans }: Sentence,
+  { contextLength, examples }: Locale,
+): boolean {
+  return uncertainSpans.some(({ end }) => {
+    const prefix = text.slice(0, end + LOOKAHEAD_FACTOR * contextLength);
+    return !examples[role].some((example) => example.startsWith(prefix));
+  });
 }
 
 /** Returns whether an example contains `span`, with `contextLength` characters on each side. */
 function occursInExamples(
   { role, text }: Sentence,
   span: TextSpan,
-  contextLength: number,
-  examples: Examples,
+  { contextLength, examples }: Locale,
 ): boolean {
   const excerpt = lowercaseFirstLetter(text).slice(
     Math.max(0, span.start - contextLength),
