@@ -7,7 +7,8 @@ import { spawnServer } from '../spawn-server';
 let server;
 
 beforeAll(async () => {
-  server = await spawnServer({ MODEL_URI: await resolveSmallModel() });
+  // With 135 million parameters, some keys get no message past the default probability threshold.
+  server = await spawnServer({ MODEL_URI: await resolveSmallModel(), MIN_TOKEN_PROBABILITY: '0' });
 });
 
 afterAll(() => server?.stop());
